@@ -1,0 +1,13 @@
+export const LANGUAGES = ['th', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** A text that exists in every language. */
+export type Translations = Record<Language, string>;
+
+/** A text from the back office, which may lack one language. */
+export type LocalizedText = Partial<Translations>;
+
+/** Returns `text` in `language`, falling back to the other language. */
+export function localizeText(text: LocalizedText, language: Language): string {
+  return text[language] || text.th || text.en || '';
+}

@@ -1,0 +1,10 @@
+import Big from 'big.js';
+
+import type { DecimalInput } from './decimal';
+
+/** Returns the unrounded percentage change, or null if there is no prior close above zero. */
+export function calculateChangePercent(last: DecimalInput, change: DecimalInput | null): Big | null {
+  if (change === null) return null;
+  const priorClose = new Big(last).minus(change);
+  return priorClose.gt(0) ? new Big(change).times(100).div(priorClose) : null;
+}
