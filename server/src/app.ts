@@ -1,0 +1,50 @@
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from './context';
+import type { Feature } from './features/feature';
+import { createNotFoundError } from './http/apiError';
+import { handleError } from './http/errorHandler';
+import { registerHttpPlugins } from './http/plugins';
+import { requireMember, requireOfficeKey } from './http/scopes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** Builds the HTTP application without listening. */
+export async function buildApp(context: ServerContext, features: Feature[]): Promise<FastifyInstance> {
+  const { config } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError();
+  });
+  app.addHook('onClose', () => Promise.all(features.map((feature) => feature.close?.())));
+  await registerHttpPlugins(app, config);
+
+  await app.register(async (scope) => {
+    for (const feature of features) feature.registerPublicRoutes?.(scope);
+  });
+  await app.register(async (member) => {
+    requireMember(member, context);
+    for (const feature of features) feature.registerMemberRoutes?.(member);
+  });
+  await app.register(
+    async (office) => {
+      requireOfficeKey(office, context);
+      for (const feature of features) feature.registerOfficeRoutes?.(office);
+    },
+    { prefix: '/office' },
+  );
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+
+  return app;
+}

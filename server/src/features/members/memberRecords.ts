@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+
+import type { Config } from '../../config';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { computeKeyedHash } from '../../secrets';
+import type { WriteOutcome } from '../office/officeKind';
+import { assertRecordsValid, type Indexed } from '../office/recordErrors';
+
+type MemberKeyedRecord = Indexed<{ memberId: string }>;
+
+interface FilteredRecords<OfficeRecord> {
+  records: OfficeRecord[];
+  outcome: WriteOutcome;
+}
+
+export function hashMemberId(config: Config, memberId: string): string {
+  return computeKeyedHash(config.SESSION_SECRET, 'deleted-member', memberId);
+}
+
+function getUniqueMemberIds(records: MemberKeyedRecord[]): string[] {
+  return [...new Set(records.map((record) => record.memberId))];
+}
+
+/** Skips and counts the records of members whose data was deleted on request. */
+export async function excludeDeletedMembers<OfficeRecord extends MemberKeyedRecord>(
+  { config }: ServerContext,
+  transaction: Database,
+  allRecords: OfficeRecord[],
+): Promise<FilteredRecords<OfficeRecord>> {
+  const memberIdsByHash = new Map(getUniqueMemberIds(allRecords).map((id) => [hashMemberId(config, id), id]));
+  const deletedRows = await transaction
+    .selectFrom('deletedMembers')
+    .select('memberIdHash')
+    .where('memberIdHash', '=', sql<string>`ANY(${[...memberIdsByHash.keys()]})`)
+    .execute();
+  const deletedIds = new Set(deletedRows.map((row) => memberIdsByHash.get(row.memberIdHash)));
+
+  const records = allRecords.filter((record) => !deletedIds.has(record.memberId));
+  const skippedCount = allRecords.length - records.length;
+  const warnings = skippedCount > 0 ? [`Records of deleted members skipped: ${skippedCount}`] : [];
+  return { records, outcome: { skippedCount, warnings } };
+}
+
+/** Skips the records of deleted members, and refuses the request if any other `memberId` is unknown. */
+export async function resolveMemberRecords<OfficeRecord extends MemberKeyedRecord>(
+  context: ServerContext,
+  transaction: Database,
+  allRecords: OfficeRecord[],
+): Promise<FilteredRecords<OfficeRecord>> {
+  const { records, outcome } = await excludeDeletedMembers(context, transaction, allRecords);
+  const knownRows = await transaction
+    .selectFrom('members')
+    .select('memberId')
+    .where('memberId', '=', sql<string>`ANY(${getUniqueMemberIds(records)})`)
+    .execute();
+  const knownIds = new Set(knownRows.map((row) => row.memberId));
+
+  assertRecordsValid(
+    records
+      .filter((record) => !knownIds.has(record.memberId))
+      .map(({ index, memberId }) => ({ index, message: `memberId: Unknown member ${memberId}; import members first` })),
+  );
+  return { records, outcome };
+}

@@ -1,0 +1,74 @@
+import { IdParamsSchema } from '@tonkla/domain/schemas/common';
+import {
+  MAX_OFFICE_RECORD_COUNT,
+  OfficeWriteQuerySchema,
+  OfficeWriteResultSchema,
+  type OfficeWriteResult,
+  type RecordIssue,
+} from '@tonkla/domain/schemas/office';
+import type { FastifySchemaValidationError } from 'fastify';
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { createNotFoundError } from '../../http/apiError';
+import type { RouteScope } from '../feature';
+import { executeOfficeWrite } from './officeWrite';
+import { assertRecordsValid, type Indexed } from './recordErrors';
+
+const MAX_OFFICE_BODY_BYTES = 100 * 1024 * 1024;
+
+export type WriteOutcome = Partial<Pick<OfficeWriteResult, 'skippedCount' | 'warnings'>>;
+
+interface OfficeKind<OfficeRecord> {
+  kind: string;
+  recordSchema: z.ZodType<OfficeRecord>;
+  /** Must be idempotent. Throwing rolls back the whole request. */
+  write(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<WriteOutcome | void>;
+  /** Resolves to false if no record has `id`. */
+  withdraw?(transaction: Database, id: string): Promise<boolean>;
+}
+
+/** Keeps the validation errors whose path has the form `/<index>/<field>`. */
+function toRecordIssues(validationErrors: FastifySchemaValidationError[]): RecordIssue[] {
+  return validationErrors.flatMap(({ instancePath, message }) => {
+    const [, index = '', ...fieldPath] = instancePath.split('/');
+    if (!/^\d+$/.test(index)) return [];
+    return [{ index: Number(index), message: `${fieldPath.join('.') || 'record'}: ${message}` }];
+  });
+}
+
+/** Registers `PUT /office/<kind>` and, if the kind has `withdraw`, `DELETE /office/<kind>/:id`. */
+export function registerOfficeKind<OfficeRecord extends object>(
+  office: RouteScope,
+  context: ServerContext,
+  { kind, recordSchema, write, withdraw }: OfficeKind<OfficeRecord>,
+): void {
+  const schema = {
+    querystring: OfficeWriteQuerySchema,
+    body: z.array(recordSchema).max(MAX_OFFICE_RECORD_COUNT),
+    response: { 200: OfficeWriteResultSchema },
+  };
+  office.put(`/${kind}`, { schema, bodyLimit: MAX_OFFICE_BODY_BYTES, attachValidation: true }, async (request) => {
+    if (request.validationError) {
+      assertRecordsValid(toRecordIssues(request.validationError.validation));
+      throw request.validationError;
+    }
+    const records = request.body.map((record, index) => ({ ...record, index }));
+    const outcome = await executeOfficeWrite(
+      context,
+      { kind, operation: 'put', recordCount: records.length, dryRun: request.query.dryRun },
+      (transaction) => write(transaction, records),
+    );
+    const { skippedCount = 0, warnings = [] } = outcome ?? {};
+    return { acceptedCount: records.length - skippedCount, skippedCount, warnings };
+  });
+
+  if (!withdraw) return;
+  office.delete(`/${kind}/:id`, { schema: { params: IdParamsSchema } }, async (request, reply) => {
+    await executeOfficeWrite(context, { kind, operation: 'withdraw', recordCount: 1 }, async (transaction) => {
+      if (!(await withdraw(transaction, request.params.id))) throw createNotFoundError();
+    });
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,37 @@
+import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import type { Language } from '@tonkla/domain/language';
+import type { Holding } from '@tonkla/domain/schemas/wealth';
+
+import type { Database } from '../../db/connection';
+import { localizeColumn } from '../../db/json';
+
+/** Lists holdings by descending value. The caller must have checked the user's consent. */
+export async function listHoldings(db: Database, userId: string, language: Language): Promise<Holding[]> {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('members', 'members.email', 'users.email')
+    .innerJoin('holdingSnapshots as snapshots', 'snapshots.memberId', 'members.memberId')
+    .innerJoin('holdings', (join) =>
+      join.onRef('holdings.memberId', '=', 'snapshots.memberId').onRef('holdings.source', '=', 'snapshots.source'),
+    )
+    .leftJoin('securities', 'securities.symbol', 'holdings.symbol')
+    .selectAll('holdings')
+    .select(['snapshots.asOf', 'nameTh', 'nameEn', 'securities.symbol as listedSymbol'])
+    .where('users.id', '=', userId)
+    .orderBy('marketValue', 'desc')
+    .orderBy('holdings.symbol')
+    .execute();
+
+  return rows.map((row) => ({
+    id: row.id,
+    userId,
+    symbol: row.symbol,
+    name: localizeColumn(row.name ?? { th: row.nameTh, en: row.nameEn }, language) || row.symbol,
+    assetClass: row.assetClass,
+    units: Number(row.units),
+    marketValue: Number(row.marketValue),
+    source: row.source,
+    asOf: toBangkokIsoString(row.asOf),
+    isListed: row.listedSymbol !== null,
+  }));
+}
