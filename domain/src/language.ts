@@ -11,3 +11,11 @@ export type LocalizedText = Partial<Translations>;
 export function localizeText(text: LocalizedText, language: Language): string {
   return text[language] || text.th || text.en || '';
 }
+
+export function detectLanguage(text: string): Language {
+  return /[\u0E00-\u0E7F]/.test(text) ? 'th' : 'en';
+}
+
+export function createTranslations(getText: (language: Language) => string): Translations {
+  return { th: getText('th'), en: getText('en') };
+}

@@ -51,6 +51,13 @@ export function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boo
   return getSessionIntervals(calendar, date).length > 0;
 }
 
+/** Returns the instant that a daily bar of `date` counts as of. It always falls within `date`. */
+export function getClosingInstant(calendar: TradingCalendar, date: CalendarDate): Date {
+  const lastMinute = createBangkokInstant(date, '23:59');
+  const close = getSessionIntervals({ ...calendar, holidays: [] }, date).at(-1)?.end ?? lastMinute;
+  return close < lastMinute ? close : lastMinute;
+}
+
 function findAdjacentTradingDay(calendar: TradingCalendar, date: CalendarDate, step: 1 | -1): CalendarDate | null {
   for (let distance = 1; distance <= MAX_SEARCH_DAYS; distance++) {
     const candidate = addCalendarDays(date, distance * step);

@@ -12,3 +12,13 @@ export function setUpTestServer(overrides) {
   afterAll(() => server.stop?.());
   return server;
 }
+
+/** Gives each test its own server and database, for data that all members share. */
+export function setUpServerPerTest(overrides) {
+  const server = {};
+  beforeEach(async () => {
+    Object.assign(server, await startTestServer(overrides));
+    return server.stop;
+  });
+  return server;
+}

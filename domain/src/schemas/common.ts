@@ -19,6 +19,8 @@ export const EmailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email
 /** A baht amount. The limit keeps two decimal places exact in a JSON number. */
 export const AmountSchema = z.number().nonnegative().max(1e13);
 
+export const PriceSchema = z.number().positive().max(1e7);
+
 /** A trimmed, non-blank string without NUL characters, which PostgreSQL cannot store. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -48,11 +48,13 @@ export const QuoteSchema = z.object({
   valueEstimated: z.boolean(),
   high: z.number().nullable(),
   low: z.number().nullable(),
+  /** Repeats the security's signs, so that a poll reveals a halt. */
+  signs: SecuritySchema.shape.signs,
   asOf: InstantSchema,
 });
 export type Quote = z.infer<typeof QuoteSchema>;
 
-export const MarketStatSchema = QuoteSchema.omit({ symbol: true, last: true }).extend({
+export const MarketStatSchema = QuoteSchema.omit({ symbol: true, last: true, signs: true }).extend({
   indexName: z.string(),
   /** `level` and `asOf` are null until the market has prices. */
   level: z.number().nullable(),
@@ -66,8 +68,8 @@ export const MarketStatSchema = QuoteSchema.omit({ symbol: true, last: true }).e
 export type MarketStat = z.infer<typeof MarketStatSchema>;
 
 export const TopRankSchema = z.object({
-  ...SecuritySchema.pick({ nameTh: true, nameEn: true, signs: true }).shape,
-  ...QuoteSchema.omit({ volume: true, value: true, high: true, low: true }).shape,
+  ...SecuritySchema.pick({ nameTh: true, nameEn: true }).shape,
+  ...QuoteSchema.shape,
   category: z.enum(RANK_CATEGORIES),
   rank: z.int(),
   metric: z.number(),

@@ -4,15 +4,10 @@ import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { computeKeyedHash } from '../../secrets';
-import type { WriteOutcome } from '../office/officeKind';
+import type { FilteredRecords } from '../office/officeKind';
 import { assertRecordsValid, type Indexed } from '../office/recordErrors';
 
 type MemberKeyedRecord = Indexed<{ memberId: string }>;
-
-interface FilteredRecords<OfficeRecord> {
-  records: OfficeRecord[];
-  outcome: WriteOutcome;
-}
 
 export function hashMemberId(config: Config, memberId: string): string {
   return computeKeyedHash(config.SESSION_SECRET, 'deleted-member', memberId);

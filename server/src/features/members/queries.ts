@@ -44,3 +44,15 @@ export async function updateProfile(db: Database, userId: string, update: Profil
   }
   return getUser(db, userId);
 }
+
+/** Runs `write` in a transaction that excludes the user's other locked writes, so that per-user limits hold. */
+export function executeWithUserLock<Result>(
+  db: Database,
+  userId: string,
+  write: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    return write(transaction);
+  });
+}

@@ -18,7 +18,13 @@ import { assertRecordsValid, type Indexed } from './recordErrors';
 
 const MAX_OFFICE_BODY_BYTES = 100 * 1024 * 1024;
 
-export type WriteOutcome = Partial<Pick<OfficeWriteResult, 'skippedCount' | 'warnings'>>;
+export type WriteOutcome = Pick<OfficeWriteResult, 'skippedCount' | 'warnings'>;
+
+/** The records that remain after some were skipped, with the outcome that reports the skipped ones. */
+export interface FilteredRecords<OfficeRecord> {
+  records: OfficeRecord[];
+  outcome: WriteOutcome;
+}
 
 interface OfficeKind<OfficeRecord> {
   kind: string;
@@ -27,6 +33,8 @@ interface OfficeKind<OfficeRecord> {
   write(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<WriteOutcome | void>;
   /** Resolves to false if no record has `id`. */
   withdraw?(transaction: Database, id: string): Promise<boolean>;
+  /** Runs between the commit and the response. */
+  afterCommit?(): Promise<void>;
 }
 
 /** Keeps the validation errors whose path has the form `/<index>/<field>`. */
@@ -42,7 +50,7 @@ function toRecordIssues(validationErrors: FastifySchemaValidationError[]): Recor
 export function registerOfficeKind<OfficeRecord extends object>(
   office: RouteScope,
   context: ServerContext,
-  { kind, recordSchema, write, withdraw }: OfficeKind<OfficeRecord>,
+  { kind, recordSchema, write, withdraw, afterCommit }: OfficeKind<OfficeRecord>,
 ): void {
   const schema = {
     querystring: OfficeWriteQuerySchema,
@@ -60,6 +68,7 @@ export function registerOfficeKind<OfficeRecord extends object>(
       { kind, operation: 'put', recordCount: records.length, dryRun: request.query.dryRun },
       (transaction) => write(transaction, records),
     );
+    await afterCommit?.();
     const { skippedCount = 0, warnings = [] } = outcome ?? {};
     return { acceptedCount: records.length - skippedCount, skippedCount, warnings };
   });
@@ -69,6 +78,7 @@ export function registerOfficeKind<OfficeRecord extends object>(
     await executeOfficeWrite(context, { kind, operation: 'withdraw', recordCount: 1 }, async (transaction) => {
       if (!(await withdraw(transaction, request.params.id))) throw createNotFoundError();
     });
+    await afterCommit?.();
     return reply.code(204).send();
   });
 }

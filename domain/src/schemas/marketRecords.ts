@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { isIndexSymbol } from '../securities';
+import {
+  AmountSchema,
+  CalendarDateSchema,
+  createLocalizedTextSchema,
+  createTextSchema,
+  InstantSchema,
+  PriceSchema,
+  SymbolSchema,
+} from './common';
+import { MARKETS, SECURITY_TYPES, TRADING_SIGNS } from './market';
+
+/** An omitted field keeps its stored value, which is how the Thai and English company lists merge. */
+export const SecurityRecordSchema = z.object({
+  symbol: SymbolSchema.refine((symbol) => !isIndexSymbol(symbol), 'SET and MAI are reserved for the indices'),
+  nameTh: createTextSchema(300).or(z.literal('')).nullish(),
+  nameEn: createTextSchema(300).or(z.literal('')).nullish(),
+  market: z.enum(MARKETS).nullish(),
+  sector: createLocalizedTextSchema(200).nullish(),
+  type: z.enum(SECURITY_TYPES).nullish(),
+  signs: z.array(z.enum(TRADING_SIGNS)).max(TRADING_SIGNS.length).nullish(),
+  delisted: z.boolean().nullish(),
+});
+export type SecurityRecord = z.infer<typeof SecurityRecordSchema>;
+
+const TradingFiguresSchema = z
+  .object({
+    symbol: SymbolSchema,
+    high: z.number().nonnegative().nullish(),
+    low: z.number().nonnegative().nullish(),
+    volume: z.int().nonnegative(),
+    value: AmountSchema.nullish(),
+  })
+  .refine(({ high, low }) => !high || !low || low <= high, { path: ['low'], error: 'Must not exceed high' });
+
+export const PriceBarRecordSchema = TradingFiguresSchema.safeExtend({ date: CalendarDateSchema, close: PriceSchema });
+export type PriceBarRecord = z.infer<typeof PriceBarRecordSchema>;
+
+export const QuoteRecordSchema = TradingFiguresSchema.safeExtend({
+  last: PriceSchema,
+  change: z.number().nullish(),
+  asOf: InstantSchema,
+});
+export type QuoteRecord = z.infer<typeof QuoteRecordSchema>;
+
+export const HolidayRecordSchema = z.object({
+  date: CalendarDateSchema,
+  description: createLocalizedTextSchema(300).nullish(),
+});
+export type HolidayRecord = z.infer<typeof HolidayRecordSchema>;

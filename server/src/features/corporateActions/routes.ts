@@ -1,0 +1,33 @@
+import {
+  CalendarQuerySchema,
+  CorporateActionRecordSchema,
+  CorporateActionSchema,
+} from '@tonkla/domain/schemas/corporateActions';
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context';
+import type { Feature } from '../feature';
+import type { MarketCache } from '../market/marketCache';
+import { registerOfficeKind } from '../office/officeKind';
+import { listCorporateActions, withdrawCorporateAction, writeCorporateActions } from './queries';
+
+export function createCorporateActionsFeature(context: ServerContext, marketCache: MarketCache): Feature {
+  return {
+    registerPublicRoutes(app) {
+      app.get(
+        '/calendar',
+        { schema: { querystring: CalendarQuerySchema, response: { 200: z.array(CorporateActionSchema) } } },
+        (request) => listCorporateActions(context.db, request.query),
+      );
+    },
+    registerOfficeRoutes(office) {
+      registerOfficeKind(office, context, {
+        kind: 'actions',
+        recordSchema: CorporateActionRecordSchema,
+        write: writeCorporateActions,
+        withdraw: withdrawCorporateAction,
+        afterCommit: marketCache.refresh,
+      });
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import { roundDecimal } from '@tonkla/domain/decimal';
+import { calculateChangePercent } from '@tonkla/domain/quotes';
+import type { Quote } from '@tonkla/domain/schemas/market';
+import { getCumulativeSplitFactor } from '@tonkla/domain/splits';
+import Big from 'big.js';
+
+import { toNullableNumber } from '../../db/numeric';
+import { findMissingPreviousDay } from './missingDays';
+import type { PriceRow } from './queries';
+import type { ReferenceData } from './referenceData';
+
+export interface CalculatedQuote {
+  quote: Quote;
+  /** The unrounded percentage, by which gainers and losers are ranked. */
+  exactChangePct: number | null;
+}
+
+function calculateChange(row: PriceRow, reference: ReferenceData): Big | null {
+  if (row.isLive) return row.change === null ? null : new Big(row.change);
+  if (!row.priorClose || !row.priorDate) return null;
+
+  const missingDay = findMissingPreviousDay(reference.calendar, reference.symbolCountsByDate, row.date);
+  if (missingDay && row.priorDate < missingDay) return null;
+
+  const splitFactor = getCumulativeSplitFactor(reference.splitsBySymbol.get(row.symbol) ?? [], row.priorDate, row.date);
+  return new Big(row.close).minus(new Big(row.priorClose).div(splitFactor));
+}
+
+export function buildQuote(row: PriceRow, reference: ReferenceData): CalculatedQuote {
+  const change = calculateChange(row, reference);
+  const changePct = calculateChangePercent(row.close, change);
+  return {
+    exactChangePct: changePct && changePct.toNumber(),
+    quote: {
+      symbol: row.symbol,
+      last: Number(row.close),
+      change: change && roundDecimal(change, 6).toNumber(),
+      changePct: changePct && roundDecimal(changePct, 2).toNumber(),
+      volume: Number(row.volume),
+      value: Number(row.value ?? new Big(row.close).times(row.volume)),
+      valueEstimated: row.value === null,
+      high: toNullableNumber(row.high),
+      low: toNullableNumber(row.low),
+      signs: reference.securities.findSecurity(row.symbol)?.signs ?? [],
+      asOf: toBangkokIsoString(row.asOf),
+    },
+  };
+}

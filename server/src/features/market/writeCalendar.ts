@@ -1,0 +1,46 @@
+import type { TradingSession } from '@tonkla/domain/schemas/market';
+import type { HolidayRecord } from '@tonkla/domain/schemas/marketRecords';
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/connection';
+import { upsertRows } from '../../db/recordset';
+import { assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
+import { beginMarketRevision } from './revisions';
+
+export async function writeHolidays(transaction: Database, records: Indexed<HolidayRecord>[]): Promise<void> {
+  const holidays = deduplicateRecords(records, 'date', (holiday) => holiday.date);
+  await beginMarketRevision(transaction, 'all');
+  await upsertRows(transaction, 'holidays', holidays, { key: { date: 'date' }, values: { description: 'jsonb' } });
+}
+
+export async function withdrawHoliday(transaction: Database, date: string): Promise<boolean> {
+  await beginMarketRevision(transaction, 'all');
+  const { numDeletedRows } = await transaction
+    .deleteFrom('holidays')
+    .where(sql`date::text`, '=', date)
+    .executeTakeFirst();
+  return numDeletedRows > 0n;
+}
+
+/** Replaces the whole weekly schedule. An empty list restores the default hours. */
+export async function writeTradingSessions(transaction: Database, records: Indexed<TradingSession>[]): Promise<void> {
+  const sessions = records.toSorted(
+    (left, right) => left.weekday - right.weekday || left.opensAt.localeCompare(right.opensAt),
+  );
+  assertRecordsValid(
+    sessions.flatMap(({ index, weekday, opensAt }, sortedIndex) => {
+      const previous = sessions[sortedIndex - 1];
+      const isOverlapping = previous?.weekday === weekday && opensAt < previous.closesAt;
+      return isOverlapping
+        ? [{ index, message: `opensAt: Overlaps the session that closes at ${previous.closesAt}` }]
+        : [];
+    }),
+  );
+
+  await beginMarketRevision(transaction, 'all');
+  await transaction.deleteFrom('tradingSessions').execute();
+  await upsertRows(transaction, 'tradingSessions', sessions, {
+    key: { weekday: 'integer', opensAt: 'text' },
+    values: { closesAt: 'text' },
+  });
+}
