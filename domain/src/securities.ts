@@ -1,7 +1,8 @@
 import type { Language } from './language';
 import { INDEX_SYMBOLS, type Security, type TradingSign } from './schemas/market';
 
-const LEGAL_FORM_PATTERN = /^บริษัท\s*|\s*จำกัด\s*\(มหาชน\)$|\s+(PUBLIC\s+(COMPANY|CO\.,?)\s*(LIMITED|LTD)|PCL)\.?$/gi;
+const LEGAL_FORM_PATTERN =
+  /^(บริษัท|บ\.)\s*|\s*จำกัด\s*\(มหาชน\)$|\s+(PUBLIC\s+(COMPANY|CO\.,?)\s*(LIMITED|LTD)|PCL)\.?$/gi;
 
 type SecurityNames = Pick<Security, 'nameTh' | 'nameEn'>;
 

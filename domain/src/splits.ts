@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { CalendarDate } from './bangkokTime';
+import { roundDecimal, type DecimalInput } from './decimal';
 
 export interface Split {
   exDate: CalendarDate;
@@ -13,4 +14,14 @@ export function getCumulativeSplitFactor(splits: readonly Split[], fromDate: Cal
   return splits
     .filter(({ exDate }) => fromDate < exDate && exDate <= toDate)
     .reduce((product, split) => product.times(split.splitFactor), new Big(1));
+}
+
+/** Converts a per-share amount of `fromDate` to shares of `toDate`. */
+export function adjustPriceForSplits(
+  price: DecimalInput,
+  splits: readonly Split[],
+  fromDate: CalendarDate,
+  toDate: CalendarDate,
+): Big {
+  return roundDecimal(new Big(price).div(getCumulativeSplitFactor(splits, fromDate, toDate)), 8);
 }

@@ -10,6 +10,9 @@ import { requireMember, requireOfficeKey } from './http/scopes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
+/** An id of 100 Thai characters takes 900 when it is percent-encoded. */
+const MAX_PATH_PARAMETER_LENGTH = 1000;
+
 /** Builds the HTTP application without listening. */
 export async function buildApp(context: ServerContext, features: Feature[]): Promise<FastifyInstance> {
   const { config } = context;
@@ -18,6 +21,7 @@ export async function buildApp(context: ServerContext, features: Feature[]): Pro
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
     frameworkErrors: handleError,
   });

@@ -101,11 +101,17 @@ export async function startTestServer(overrides = {}) {
     return signIn({ email: member.email });
   }
 
+  /** Moves the clock to `instant` without expiring the sessions that exist. */
+  async function setTimeKeepingSessions(instant) {
+    await context.db.updateTable('sessions').set({ accessExpiresAt: '2100-01-01', expiresAt: '2100-01-01' }).execute();
+    context.clock.setTime(instant);
+  }
+
   /** Runs every job that is due by the database's clock. */
   const runJobs = () => runOnce(createRunnerOptions(context, features));
 
-  async function runTask(taskName, payload) {
-    await enqueueJob(context.db, taskName, payload);
+  async function runTask(taskName) {
+    await enqueueJob(context.db, taskName);
     await runJobs();
   }
 
@@ -127,6 +133,7 @@ export async function startTestServer(overrides = {}) {
     putRecords,
     signIn,
     signInMember,
+    setTimeKeepingSessions,
     runJobs,
     runTask,
     stop,

@@ -44,6 +44,13 @@ export function createLocalizedTextSchema(maxLength: number): z.ZodType<Localize
     .refine(({ th, en }) => Boolean(th || en), 'Expected a text in th or en');
 }
 
+/** Accepts null, an omitted field and an empty string as "no value". */
+export function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodOptional<z.ZodType<Value | null>> {
+  return z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
+}
+
+export const SortOrderSchema = z.int().min(0).max(1_000_000);
+
 export const SymbolSchema = z
   .string()
   .overwrite(normalizeSymbol)

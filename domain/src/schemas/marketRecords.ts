@@ -5,6 +5,7 @@ import {
   AmountSchema,
   CalendarDateSchema,
   createLocalizedTextSchema,
+  createOptionalSchema,
   createTextSchema,
   InstantSchema,
   PriceSchema,
@@ -15,8 +16,8 @@ import { MARKETS, SECURITY_TYPES, TRADING_SIGNS } from './market';
 /** An omitted field keeps its stored value, which is how the Thai and English company lists merge. */
 export const SecurityRecordSchema = z.object({
   symbol: SymbolSchema.refine((symbol) => !isIndexSymbol(symbol), 'SET and MAI are reserved for the indices'),
-  nameTh: createTextSchema(300).or(z.literal('')).nullish(),
-  nameEn: createTextSchema(300).or(z.literal('')).nullish(),
+  nameTh: createOptionalSchema(createTextSchema(300)),
+  nameEn: createOptionalSchema(createTextSchema(300)),
   market: z.enum(MARKETS).nullish(),
   sector: createLocalizedTextSchema(200).nullish(),
   type: z.enum(SECURITY_TYPES).nullish(),

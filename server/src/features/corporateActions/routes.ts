@@ -6,6 +6,8 @@ import {
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { DAYTIME_HOURLY_SCHEDULE } from '../../jobs/queue';
+import { sendExDateReminders } from './reminders';
 import type { Feature } from '../feature';
 import type { MarketCache } from '../market/marketCache';
 import { registerOfficeKind } from '../office/officeKind';
@@ -29,5 +31,7 @@ export function createCorporateActionsFeature(context: ServerContext, marketCach
         afterCommit: marketCache.refresh,
       });
     },
+    tasks: { sendExDateReminders: () => sendExDateReminders(context) },
+    crontab: [`${DAYTIME_HOURLY_SCHEDULE} sendExDateReminders ?fill=1h`],
   };
 }

@@ -15,7 +15,7 @@ import { findOrCreateUser } from '../members/queries';
 import { createAuthorizationCode } from './authorizationCodes';
 import { deleteExpiredSignInData } from './cleanup';
 import { registerFontRoutes, sendIdentityPage, type IdentityPage } from './pages';
-import { createHourlyLimit } from './rateLimits';
+import { createHourlyLimit } from '../../http/hourlyLimit';
 import { createSignInCodes } from './signInCodes';
 
 const MAX_REQUESTS_PER_CALLER_PER_HOUR = 2000;

@@ -8,7 +8,7 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { identityMessages, signInMail } from '../../locales/identity';
 import { computeKeyedHash } from '../../secrets';
-import { createHourlyLimit } from './rateLimits';
+import { createHourlyLimit } from '../../http/hourlyLimit';
 
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 10;

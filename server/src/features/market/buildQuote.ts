@@ -2,7 +2,7 @@ import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import { roundDecimal } from '@tonkla/domain/decimal';
 import { calculateChangePercent } from '@tonkla/domain/quotes';
 import type { Quote } from '@tonkla/domain/schemas/market';
-import { getCumulativeSplitFactor } from '@tonkla/domain/splits';
+import { adjustPriceForSplits } from '@tonkla/domain/splits';
 import Big from 'big.js';
 
 import { toNullableNumber } from '../../db/numeric';
@@ -23,8 +23,8 @@ function calculateChange(row: PriceRow, reference: ReferenceData): Big | null {
   const missingDay = findMissingPreviousDay(reference.calendar, reference.symbolCountsByDate, row.date);
   if (missingDay && row.priorDate < missingDay) return null;
 
-  const splitFactor = getCumulativeSplitFactor(reference.splitsBySymbol.get(row.symbol) ?? [], row.priorDate, row.date);
-  return new Big(row.close).minus(new Big(row.priorClose).div(splitFactor));
+  const splits = reference.splitsBySymbol.get(row.symbol) ?? [];
+  return new Big(row.close).minus(adjustPriceForSplits(row.priorClose, splits, row.priorDate, row.date));
 }
 
 export function buildQuote(row: PriceRow, reference: ReferenceData): CalculatedQuote {

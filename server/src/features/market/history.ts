@@ -7,8 +7,7 @@ import {
 } from '@tonkla/domain/bangkokTime';
 import { roundDecimal } from '@tonkla/domain/decimal';
 import type { HistoryRange, PricePoint } from '@tonkla/domain/schemas/market';
-import { getCumulativeSplitFactor } from '@tonkla/domain/splits';
-import Big from 'big.js';
+import { adjustPriceForSplits, getCumulativeSplitFactor } from '@tonkla/domain/splits';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/connection';
@@ -58,7 +57,7 @@ export async function listPricePoints(
     const splitFactor = getCumulativeSplitFactor(splits, row.date, latestDate);
     return {
       at,
-      close: roundDecimal(new Big(row.close).div(splitFactor), 6).toNumber(),
+      close: adjustPriceForSplits(row.close, splits, row.date, latestDate).toNumber(),
       volume: roundDecimal(splitFactor.times(row.volume), 0).toNumber(),
     };
   });

@@ -1,4 +1,4 @@
-import { getBangkokDate, type CalendarDate } from '@tonkla/domain/bangkokTime';
+import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import { INDEX_SYMBOLS } from '@tonkla/domain/schemas/market';
 import type { PriceBarRecord, QuoteRecord } from '@tonkla/domain/schemas/marketRecords';
 import { getClosingInstant } from '@tonkla/domain/tradingCalendar';
@@ -9,7 +9,8 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
 import type { WriteOutcome } from '../office/officeKind';
-import { assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
+import { triggerPriceAlerts } from '../priceAlerts/triggerPriceAlerts';
+import { assertNoFutureDates, assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
 import { excludeUnknownSymbols } from './knownSymbols';
 import { findMissingPreviousDay } from './missingDays';
 import { loadSymbolCountsByDate, loadTradingCalendar } from './queries';
@@ -20,7 +21,12 @@ const MAX_CLOCK_SKEW_MINUTES = 5;
 
 type DailyPrice = Indexed<PriceBarRecord & Partial<Pick<QuoteRecord, 'change' | 'asOf'>>>;
 
-async function upsertDailyPrices(transaction: Database, prices: DailyPrice[], source: 'bars' | 'feed'): Promise<void> {
+async function storePrices(
+  context: ServerContext,
+  transaction: Database,
+  prices: DailyPrice[],
+  source: 'bars' | 'feed',
+): Promise<void> {
   const revision = await beginMarketRevision(transaction, source === 'feed' ? 'changedQuotes' : 'all');
   const input = createRecordset(prices, {
     index: 'integer',
@@ -51,6 +57,7 @@ async function upsertDailyPrices(transaction: Database, prices: DailyPrice[], so
     )
     INSERT INTO quote_revisions SELECT DISTINCT symbol, ${revision}::bigint FROM written
     ON CONFLICT (symbol) DO UPDATE SET revision = excluded.revision`.execute(transaction);
+  await triggerPriceAlerts(context, transaction, [...new Set(prices.map((price) => price.symbol))]);
 }
 
 /** Keeps the latest quote of each minute. */
@@ -77,19 +84,14 @@ export async function writePriceBars(
   allRecords: Indexed<PriceBarRecord>[],
 ): Promise<WriteOutcome> {
   const { records, outcome } = await excludeUnknownSymbols(transaction, allRecords, Object.values(INDEX_SYMBOLS));
-  const today = getBangkokDate(context.clock.now());
-  assertRecordsValid(
-    records
-      .filter((bar) => bar.date > today)
-      .map(({ index, date }) => ({ index, message: `date: ${date} is in the future` })),
-  );
+  assertNoFutureDates(records, context.clock.now());
 
   const calendar = await loadTradingCalendar(transaction);
   const dates = [...new Set(records.map((bar) => bar.date))].sort();
   const closingTimes = new Map(dates.map((date) => [date, getClosingInstant(calendar, date).toISOString()]));
   const bars = deduplicateRecords(records, 'symbol and date', (bar) => `${bar.symbol} ${bar.date}`);
   const prices = bars.map((bar) => ({ ...bar, asOf: closingTimes.get(bar.date) }));
-  await upsertDailyPrices(transaction, prices, 'bars');
+  await storePrices(context, transaction, prices, 'bars');
 
   const latestDate = dates.at(-1);
   const missingDay =
@@ -116,7 +118,7 @@ export async function writeQuotes(
   );
 
   const prices = records.map((quote) => ({ ...quote, date: getBangkokDate(quote.asOf), close: quote.last }));
-  await upsertDailyPrices(transaction, prices, 'feed');
+  await storePrices(context, transaction, prices, 'feed');
   await upsertIntradayPrices(transaction, records);
   return outcome;
 }

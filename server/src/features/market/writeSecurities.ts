@@ -17,8 +17,6 @@ export async function writeSecurities(transaction: Database, records: Indexed<Se
     const sectorNames = splitSectorNames(record.sector ?? {});
     return {
       ...record,
-      nameTh: record.nameTh || null,
-      nameEn: record.nameEn || null,
       sectorTh: sectorNames.th || null,
       sectorEn: sectorNames.en || null,
       signs: record.signs && [...new Set(record.signs)],

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
@@ -19,7 +20,7 @@ export async function executeOfficeWrite<Result>(
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     // Concurrent bulk upserts of one kind could lock the same rows in opposite orders.
-    await sql`SELECT pg_advisory_xact_lock(hashtext(${`office:${kind}`}))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `office:${kind}`);
     if (dryRun) await sql`SAVEPOINT dry_run`.execute(transaction);
     const result = await write(transaction);
     await transaction

@@ -1,3 +1,4 @@
+import { getBangkokDate, type CalendarDate } from '@tonkla/domain/bangkokTime';
 import type { RecordIssue } from '@tonkla/domain/schemas/office';
 
 import { ApiError } from '../../http/apiError';
@@ -50,4 +51,42 @@ export function deduplicateRecords<OfficeRecord>(
   }
   assertRecordsValid(issues);
   return [...recordsByKey.values()];
+}
+
+export function deduplicateById<OfficeRecord extends { id: string }>(
+  records: Indexed<OfficeRecord>[],
+): Indexed<OfficeRecord>[] {
+  return deduplicateRecords(records, 'id', (record) => record.id);
+}
+
+/**
+ * Refuses records that share an id within the scope that `getScope` returns, even if they are identical: two equal
+ * amounts may both be real, and dropping one would understate a member's total.
+ */
+export function assertUniqueRecords<OfficeRecord extends { id: string }>(
+  records: Indexed<OfficeRecord>[],
+  getScope: (record: OfficeRecord) => string[],
+): void {
+  const seenKeys = new Set<string>();
+  const issues: RecordIssue[] = [];
+  for (const record of records) {
+    const key = JSON.stringify([...getScope(record), record.id]);
+    if (seenKeys.has(key)) {
+      issues.push({
+        index: record.index,
+        message: `Duplicate of ${record.id}; merge the rows or give each its own id`,
+      });
+    }
+    seenKeys.add(key);
+  }
+  assertRecordsValid(issues);
+}
+
+export function assertNoFutureDates(records: Indexed<{ date: CalendarDate }>[], now: Date): void {
+  const today = getBangkokDate(now);
+  assertRecordsValid(
+    records
+      .filter((record) => record.date > today)
+      .map(({ index, date }) => ({ index, message: `date: ${date} is in the future` })),
+  );
 }

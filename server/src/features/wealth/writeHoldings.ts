@@ -8,7 +8,7 @@ import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
 import { resolveMemberRecords } from '../members/memberRecords';
 import type { WriteOutcome } from '../office/officeKind';
-import { assertNoRecordConflicts, assertRecordsValid, type Indexed } from '../office/recordErrors';
+import { assertNoRecordConflicts, assertRecordsValid, assertUniqueRecords, type Indexed } from '../office/recordErrors';
 
 type Snapshot = Indexed<Pick<HoldingRecord, 'memberId' | 'source' | 'asOf'>>;
 
@@ -31,25 +31,6 @@ function collectSnapshots(records: Indexed<HoldingRecord>[], now: Date): Snapsho
   return [...snapshotsByKey.values()];
 }
 
-/** Refuses even identical repeats: two equal rows may be two lots, and dropping one would understate the total. */
-function assignHoldingIds(records: Indexed<HoldingRecord>[]): Indexed<HoldingRecord>[] {
-  const holdings = records.map((record) => ({ ...record, id: record.id ?? `${record.source}:${record.symbol}` }));
-  const seenKeys = new Set<string>();
-  const issues: RecordIssue[] = [];
-  for (const { index, memberId, source, id } of holdings) {
-    const key = JSON.stringify([memberId, source, id]);
-    if (seenKeys.has(key)) {
-      issues.push({
-        index,
-        message: `Duplicate holding ${id} of member ${memberId}; merge the rows or give each an id`,
-      });
-    }
-    seenKeys.add(key);
-  }
-  assertRecordsValid(issues);
-  return holdings;
-}
-
 /** Replaces each member's holdings from each source in `allRecords`. Other sources are untouched. */
 export async function writeHoldings(
   context: ServerContext,
@@ -63,7 +44,12 @@ export async function writeHoldings(
     source: 'text',
     asOf: 'timestamptz',
   });
-  const holdings = createRecordset(assignHoldingIds(records), {
+  const identifiedRecords = records.map((record) => ({
+    ...record,
+    id: record.id ?? `${record.source}:${record.symbol}`,
+  }));
+  assertUniqueRecords(identifiedRecords, ({ memberId, source }) => [memberId, source]);
+  const holdings = createRecordset(identifiedRecords, {
     memberId: 'text',
     source: 'text',
     id: 'text',

@@ -1,0 +1,38 @@
+import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import type { Registrant } from '@tonkla/domain/schemas/events';
+
+import type { Database } from '../../db/connection';
+import { assertNoRecordConflicts } from '../office/recordErrors';
+import { lockEvent } from './seats';
+
+export async function listRegistrants(db: Database, eventId: string): Promise<Registrant[]> {
+  const rows = await db
+    .selectFrom('registrations')
+    .innerJoin('users', 'users.id', 'registrations.userId')
+    .leftJoin('members', 'members.email', 'users.email')
+    .select(['registrations.id', 'state', 'registrations.createdAt', 'memberId', 'users.email'])
+    .select((eb) => eb.fn.coalesce('name', 'users.displayName', 'members.displayName').as('name'))
+    .where('eventId', '=', eventId)
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map((row) => ({ ...row, createdAt: toBangkokIsoString(row.createdAt) }));
+}
+
+/** Refuses the whole request if any of `registrationIds` does not hold a seat at the event. */
+export async function markAttendance(transaction: Database, eventId: string, registrationIds: string[]): Promise<void> {
+  await lockEvent(transaction, eventId);
+  const markedRows = await transaction
+    .updateTable('registrations')
+    .set({ state: 'attended' })
+    .where('eventId', '=', eventId)
+    .where('id', 'in', registrationIds)
+    .where('state', 'in', ['registered', 'attended'])
+    .returning('id')
+    .execute();
+  const markedIds = new Set(markedRows.map((row) => row.id));
+  assertNoRecordConflicts(
+    registrationIds.flatMap((id, index) =>
+      markedIds.has(id) ? [] : [{ index, message: `Registration ${id} holds no seat at event ${eventId}` }],
+    ),
+  );
+}

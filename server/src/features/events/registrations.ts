@@ -1,0 +1,110 @@
+import { canCancel, getEventStatus } from '@tonkla/domain/events';
+import { sql } from 'kysely';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { ApiError, createNotFoundError } from '../../http/apiError';
+import { eventMessages } from '../../locales/events';
+import type { EventRow } from './queries';
+import { lockEvent, reallocateSeats } from './seats';
+
+interface RegistrationAttempt {
+  userId: string;
+  eventId: string;
+  acceptsWaitlist: boolean;
+}
+
+/** Resolves to the state of the registration to create, or to null if the user already has one. Throws a refusal. */
+async function decideRegistration(
+  db: Database,
+  { userId, eventId, acceptsWaitlist }: RegistrationAttempt,
+  now: Date,
+): Promise<'registered' | 'waitlisted' | null> {
+  const { rows } = await sql<
+    Pick<EventRow, 'status' | 'startsAt' | 'capacity' | 'seatsTaken'> & { hasRegistration: boolean }
+  >`
+    SELECT status, starts_at, capacity, seats_taken, EXISTS (
+      SELECT FROM registrations WHERE event_id = events.id AND user_id = ${userId} AND state <> 'cancelled'
+    ) AS has_registration
+    FROM events WHERE id = ${eventId}`.execute(db);
+  const [event] = rows;
+  if (!event) throw createNotFoundError();
+  if (event.hasRegistration) return null;
+
+  const status = getEventStatus(event, now);
+  if (status === 'cancelled') throw new ApiError(409, 'event_cancelled', eventMessages.eventCancelled);
+  if (status === 'closed') throw new ApiError(409, 'event_closed', eventMessages.eventClosed);
+  if (status === 'full' && !acceptsWaitlist) throw new ApiError(409, 'event_full', eventMessages.eventFull);
+  return status === 'open' ? 'registered' : 'waitlisted';
+}
+
+export async function registerForEvent({ db, clock }: ServerContext, attempt: RegistrationAttempt): Promise<void> {
+  const { userId, eventId } = attempt;
+  await db.connection().execute(async (connection) => {
+    // In a rush most requests are refused here, without queueing for the lock.
+    if (!(await decideRegistration(connection, attempt, clock.now()))) return;
+
+    await connection.transaction().execute(async (transaction) => {
+      const { seatsTaken } = await lockEvent(transaction, eventId);
+      const state = await decideRegistration(transaction, attempt, clock.now());
+      if (!state) return;
+      await transaction
+        .insertInto('registrations')
+        .values({ userId, eventId, state, createdAt: clock.now() })
+        .execute();
+      if (state === 'registered') {
+        await transaction
+          .updateTable('events')
+          .set({ seatsTaken: seatsTaken + 1 })
+          .where('id', '=', eventId)
+          .execute();
+      }
+    });
+  });
+}
+
+export function cancelRegistration(context: ServerContext, userId: string, registrationId: string): Promise<void> {
+  return context.db.transaction().execute(async (transaction) => {
+    const ownRegistration = transaction
+      .selectFrom('registrations')
+      .select(['eventId', 'state'])
+      .where('id', '=', registrationId)
+      .where('userId', '=', userId);
+    const registration = await ownRegistration.executeTakeFirst();
+    if (!registration) throw createNotFoundError();
+
+    const event = await lockEvent(transaction, registration.eventId);
+    // The state may have changed while this transaction waited for the lock.
+    const { state } = await ownRegistration.executeTakeFirstOrThrow();
+    if (state === 'cancelled') return;
+    if (!canCancel(state, event, context.clock.now())) {
+      throw new ApiError(409, 'cancellation_too_late', eventMessages.cancellationTooLate);
+    }
+    await transaction
+      .updateTable('registrations')
+      .set({ state: 'cancelled' })
+      .where('id', '=', registrationId)
+      .execute();
+    await reallocateSeats(context, transaction, event.id);
+  });
+}
+
+/** Deletes all of a user's registrations, whatever the deadline, and passes their seats on. */
+export async function deleteRegistrations(
+  context: ServerContext,
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  const registrations = await transaction
+    .selectFrom('registrations')
+    .select('eventId')
+    .distinct()
+    .where('userId', '=', userId)
+    .orderBy('eventId')
+    .execute();
+  for (const { eventId } of registrations) {
+    await lockEvent(transaction, eventId);
+    await transaction.deleteFrom('registrations').where('userId', '=', userId).where('eventId', '=', eventId).execute();
+    await reallocateSeats(context, transaction, eventId);
+  }
+}

@@ -1,0 +1,38 @@
+import { deriveFxRate } from '@tonkla/domain/fx';
+import { CurrencyPairSchema, FxRateRecordSchema, FxRateSchema } from '@tonkla/domain/schemas/fx';
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context';
+import { ApiError } from '../../http/apiError';
+import { serviceMessages } from '../../locales/services';
+import type { Feature } from '../feature';
+import { registerOfficeKind } from '../office/officeKind';
+import { listFxRates, writeFxRates } from './queries';
+
+export function createFxFeature(context: ServerContext): Feature {
+  return {
+    registerPublicRoutes(app) {
+      app.get(
+        '/fx',
+        { schema: { querystring: CurrencyPairSchema, response: { 200: FxRateSchema } } },
+        async (request) => {
+          const rate = deriveFxRate(await listFxRates(context.db), request.query);
+          if (!rate) throw new ApiError(404, 'rate_unavailable', serviceMessages.rateUnavailable);
+          return rate;
+        },
+      );
+
+      app.get('/fx/currencies', { schema: { response: { 200: z.array(z.string()) } } }, async () => {
+        const rates = await listFxRates(context.db);
+        return [...new Set(rates.flatMap((rate) => [rate.base, rate.quote]))].sort();
+      });
+    },
+    registerOfficeRoutes(office) {
+      registerOfficeKind(office, context, {
+        kind: 'fx',
+        recordSchema: FxRateRecordSchema,
+        write: (transaction, records) => writeFxRates(transaction, records, context.clock.now()),
+      });
+    },
+  };
+}

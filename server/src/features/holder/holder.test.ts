@@ -1,0 +1,125 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { createSecurities } from '../../../test/marketRecords';
+import { getInbox } from '../../../test/pushRecorder';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { TEST_START_TIME } from '../../../test/testServer';
+
+const server = setUpTestServer();
+const BANK_REQUEST = {
+  type: 'bankAccount',
+  bankName: 'River Bank',
+  accountName: 'Malee',
+  accountNumber: '123-4-56789-0',
+};
+let member;
+
+beforeEach(async () => {
+  member = await server.signInMember();
+});
+
+describe('payments', () => {
+  const putPayment = (overrides) =>
+    server.office.put('/office/payments', [
+      {
+        memberId: member.user.memberId,
+        symbol: 'AAA',
+        type: 'dividend',
+        payDate: '2026-04-20',
+        gross: 100.1,
+        taxWithheld: 10.01,
+        ...overrides,
+      },
+    ]);
+  const getPayments = async () => (await member.get('/me/holder/payments')).body;
+
+  test('the net amount is exact', async () => {
+    await putPayment();
+    expect(await getPayments()).toMatchObject([{ net: 90.09 }]);
+  });
+
+  test('a corrected payment without an id is not doubled', async () => {
+    await putPayment();
+    await putPayment({ gross: 200 });
+    expect(await getPayments()).toMatchObject([{ gross: 200 }]);
+  });
+
+  test.each([{ net: 95 }, { corporateTaxRate: 0.2 }])('%j is refused', async (overrides) => {
+    expect((await putPayment(overrides)).status).toBe(422);
+  });
+
+  test('a payment can be withdrawn by its id', async () => {
+    await putPayment();
+    await server.office.delete(`/office/payments/${encodeURIComponent((await getPayments())[0].id)}`);
+    expect(await getPayments()).toEqual([]);
+  });
+});
+
+test.each(['/me/holder/registrations', '/me/holder/payments', '/me/holder/requests', '/me/income'])(
+  '%s is a 403 when the holder services are closed',
+  async (url) => {
+    const closedMember = await server.signInMember({ holderServicesEnabled: false });
+    expect(await closedMember.get(url)).toMatchObject({
+      status: 403,
+      body: { message: 'Service unavailable for this account' },
+    });
+  },
+);
+
+describe('requests', () => {
+  test('an account number is stored as digits', async () => {
+    expect((await member.post('/me/holder/requests', BANK_REQUEST)).body.details.accountNumber).toBe('1234567890');
+  });
+
+  test('the receipt mail holds no account number', async () => {
+    const { body } = await member.post('/me/holder/requests', BANK_REQUEST);
+    await server.runJobs();
+    const receipt = server.mailbox.find((mail) => mail.to === member.user.email);
+    expect(receipt.text).toContain(body.reference);
+    expect(receipt.text).not.toContain('1234567890');
+  });
+
+  test('a reply sent twice is shown, and notified once', async () => {
+    const { body } = await member.post('/me/holder/requests', BANK_REQUEST);
+    await server.office.put(`/office/tickets/${body.reference}/reply`, { reply: 'Updated' });
+    server.clock.advanceMinutes(1);
+    await server.office.put(`/office/tickets/${body.reference}/reply`, { reply: 'Updated' });
+    expect((await member.get('/me/holder/requests')).body).toMatchObject([{ status: 'completed', reply: 'Updated' }]);
+    expect(await getInbox(member)).toHaveLength(1);
+  });
+
+  test('a support message is mailed back as text', async () => {
+    await member.post('/me/support', { subject: 'Help\r\nBcc: other@example.com', message: '<b>ช่วยด้วย</b>' });
+    await server.runJobs();
+    expect(server.mailbox.filter((mail) => mail.text.includes('<b>ช่วยด้วย</b>'))).toMatchObject([
+      { to: member.user.email },
+    ]);
+  });
+});
+
+describe('income', () => {
+  test('needs the wealth consent', async () => {
+    expect((await member.get('/me/income')).body.code).toBe('consent_required');
+  });
+
+  test('estimates announced dividends on the holdings', async () => {
+    const { memberId } = member.user;
+    await member.put('/me/wealth-consent', { granted: true });
+    await server.putRecords('securities', createSecurities('AAA'));
+    await server.putRecords('actions', [{ symbol: 'AAA', type: 'XD', exDate: '2026-08-17', amountPerShare: 0.5 }]);
+    await server.putRecords('holdings', [
+      {
+        memberId,
+        symbol: 'AAA',
+        assetClass: 'equity',
+        units: 1000,
+        marketValue: 1,
+        source: 'Depository',
+        asOf: TEST_START_TIME,
+      },
+    ]);
+    expect((await member.get('/me/income')).body).toMatchObject([
+      { isEstimate: true, net: 450, lastDayToBuy: '2026-08-14' },
+    ]);
+  });
+});

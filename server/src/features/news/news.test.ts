@@ -1,0 +1,116 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { createSecurities } from '../../../test/marketRecords';
+import { getInbox, setUpPushRecorder } from '../../../test/pushRecorder';
+import { setUpServerPerTest } from '../../../test/setUpTestServer';
+import { TEST_START_TIME } from '../../../test/testServer';
+
+const push = setUpPushRecorder();
+const server = setUpServerPerTest({ push });
+const LATER = '2026-08-12T11:10:00+07:00';
+
+const createNews = (overrides) => ({
+  id: 'n1',
+  title: { th: 'กำไรเพิ่มขึ้น', en: 'Profit rises' },
+  symbols: ['AAA', 'S&J'],
+  publishedAt: TEST_START_TIME,
+  ...overrides,
+});
+
+async function publishNews(...overrides) {
+  await server.putRecords('news', overrides.map(createNews));
+  await server.runJobs();
+}
+
+describe('reading', () => {
+  const getPage = async (query = '') => (await server.visitor.get(`/news?${query}`)).body;
+  const getIds = async (query) => (await getPage(query)).items.map((item) => item.id);
+
+  test('news dated in the future appears nowhere', async () => {
+    await publishNews({ publishedAt: LATER });
+    expect(await getIds()).toEqual([]);
+    expect((await server.visitor.get('/news/n1')).status).toBe(404);
+  });
+
+  test('pages neither repeat nor omit items with the same time', async () => {
+    await publishNews({ id: 'a' }, { id: 'b b' }, { id: 'c' });
+    const { nextCursor } = await getPage('limit=2');
+    expect(await getIds(`limit=2&cursor=${nextCursor}`)).toEqual(['a']);
+  });
+
+  test('news is filtered by symbol', async () => {
+    await publishNews({ id: 'match' }, { id: 'other', symbols: ['BBB'] });
+    expect(await getIds('symbols=s%26j')).toEqual(['match']);
+  });
+
+  test('current alerts are the halts and warnings that have not ended', async () => {
+    await publishNews(
+      { id: 'halt', kind: 'alert', severity: 'halt', endsAt: LATER },
+      { id: 'ended', kind: 'alert', severity: 'halt', endsAt: TEST_START_TIME },
+      { id: 'info', kind: 'alert' },
+    );
+    expect(await getIds('current=true')).toEqual(['halt']);
+  });
+
+  test('a text falls back to the other language', async () => {
+    await publishNews({ title: { th: 'ภาษาไทยเท่านั้น' } });
+    expect((await server.visitor.get('/news/n1', { 'accept-language': 'en' })).body.title).toBe('ภาษาไทยเท่านั้น');
+  });
+});
+
+describe('notifying', () => {
+  let member;
+
+  beforeEach(async () => {
+    await server.putRecords('securities', createSecurities('AAA', 'S&J'));
+    member = await server.signIn({ language: 'th' });
+    await member.put('/me/push-token', { token: 'phone' });
+    for (const symbol of ['AAA', 'S&J']) await member.post('/me/watchlist', { symbol });
+  });
+
+  test("news on two followed symbols is pushed once, in the member's language", async () => {
+    await publishNews({});
+    expect(push.delivered).toMatchObject([{ token: 'phone', body: 'กำไรเพิ่มขึ้น', path: '/news/n1' }]);
+  });
+
+  test('an alert reaches a member who follows nothing', async () => {
+    const otherMember = await server.signIn();
+    await publishNews({ kind: 'alert', severity: 'halt' });
+    expect(await getInbox(otherMember)).toMatchObject([{ kind: 'alerts', title: 'Trading halt' }]);
+  });
+
+  test.each([
+    ['news on other symbols', { symbols: ['BBB'] }],
+    ['news over a day old', { publishedAt: '2026-08-11T10:59:00+07:00' }],
+    ['news before its time', { publishedAt: LATER }],
+  ])('%s notifies nobody', async (_description, overrides) => {
+    await publishNews(overrides);
+    expect(await getInbox(member)).toEqual([]);
+  });
+
+  test('two workers announce scheduled news once, at its time', async () => {
+    await publishNews({ publishedAt: LATER });
+    server.clock.setTime(LATER);
+    await Promise.all([server.runTask('announceNews'), server.runTask('announceNews')]);
+    expect(push.delivered).toHaveLength(1);
+  });
+
+  test('a disabled category notifies nobody', async () => {
+    await member.put('/me/notification-prefs', [{ category: 'watchlistNews', enabled: false }]);
+    await publishNews({});
+    expect(await getInbox(member)).toEqual([]);
+  });
+
+  test('a correction updates the inbox without a second push', async () => {
+    await publishNews({});
+    await publishNews({ title: 'Profit falls' });
+    expect(await getInbox(member)).toMatchObject([{ body: 'Profit falls' }]);
+    expect(push.delivered).toHaveLength(1);
+  });
+
+  test('withdrawn news leaves the inbox', async () => {
+    await publishNews({});
+    await server.office.delete('/office/news/n1');
+    expect(await getInbox(member)).toEqual([]);
+  });
+});

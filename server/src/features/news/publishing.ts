@@ -1,0 +1,43 @@
+import type { NewsRecord } from '@tonkla/domain/schemas/news';
+import { sql } from 'kysely';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { upsertRows } from '../../db/recordset';
+import { enqueueJob } from '../../jobs/queue';
+import { notificationTitles } from '../../locales/notifications';
+import { announcePublications, applyPublicationCorrections } from '../notifications/publications';
+import { deduplicateById, type Indexed } from '../office/recordErrors';
+
+export async function writeNews(
+  { clock }: ServerContext,
+  transaction: Database,
+  records: Indexed<NewsRecord>[],
+): Promise<void> {
+  const rows = deduplicateById(records).map((record) => ({ ...record, symbols: [...new Set(record.symbols)] }));
+  await upsertRows(transaction, 'news', rows, {
+    key: { id: 'text' },
+    values: {
+      kind: 'news_kind',
+      severity: 'news_severity',
+      title: 'jsonb',
+      body: 'jsonb',
+      symbols: 'text[]',
+      publishedAt: 'timestamptz',
+      endsAt: 'timestamptz',
+    },
+  });
+  await applyPublicationCorrections(transaction, 'news', rows, clock.now());
+  await enqueueJob(transaction, 'announceNews');
+}
+
+/** An alert goes to every member, and news to those who follow one of its symbols. */
+export function announceNews(context: ServerContext): Promise<void> {
+  const selectAudience = sql`
+    SELECT users.id, 'alerts', ${notificationTitles}::jsonb -> publication.severity::text FROM users
+    WHERE publication.kind = 'alert'
+    UNION ALL
+    SELECT user_id, 'watchlistNews', ${notificationTitles.watchlistNews}::jsonb FROM watch_items
+    WHERE publication.kind = 'news' AND symbol = ANY(publication.symbols)`;
+  return announcePublications(context, 'news', selectAudience);
+}

@@ -1,0 +1,112 @@
+import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import type { Language } from '@tonkla/domain/language';
+import type { OfficeTicket, Ticket, TicketReply, TicketStatus } from '@tonkla/domain/schemas/tickets';
+import { sql, type Selectable } from 'kysely';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { localizeColumn } from '../../db/json';
+import type { Tickets } from '../../db/schema';
+import { createNotFoundError } from '../../http/apiError';
+import { createHourlyLimit } from '../../http/hourlyLimit';
+import { composeReceiptMail, describeReply, replyNoticeTitle } from '../../locales/tickets';
+import { enqueueMail } from '../../mail/mailQueue';
+import { getUser } from '../members/queries';
+import { createNotifications } from '../notifications/createNotifications';
+
+const MAX_TICKETS_PER_HOUR = 10;
+const MAX_OFFICE_TICKET_COUNT = 500;
+
+function toTicket(row: Selectable<Tickets>, language: Language): Ticket {
+  return {
+    id: row.id,
+    reference: row.reference,
+    type: row.type,
+    details: row.details as Ticket['details'],
+    status: row.status,
+    reply: localizeColumn(row.reply, language) || null,
+    createdAt: toBangkokIsoString(row.createdAt),
+    repliedAt: row.repliedAt && toBangkokIsoString(row.repliedAt),
+  };
+}
+
+/** Lists the user's tickets of `types`, newest first. */
+export async function listTickets(
+  db: Database,
+  userId: string,
+  types: readonly Ticket['type'][],
+  language: Language,
+): Promise<Ticket[]> {
+  const rows = await db
+    .selectFrom('tickets')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('type', 'in', types)
+    .orderBy('id', 'desc')
+    .execute();
+  return rows.map((row) => toTicket(row, language));
+}
+
+export async function createTicket(
+  context: ServerContext,
+  userId: string,
+  type: Ticket['type'],
+  details: Ticket['details'],
+): Promise<Ticket> {
+  await createHourlyLimit(context, 'ticket', MAX_TICKETS_PER_HOUR).consume(userId);
+  return context.db.transaction().execute(async (transaction) => {
+    const { memberId, language } = await getUser(transaction, userId);
+    const row = await transaction
+      .insertInto('tickets')
+      .values({ userId, memberId, type, details, createdAt: context.clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const ticket = toTicket(row, language);
+    await enqueueMail(transaction, [userId], composeReceiptMail(ticket));
+    return ticket;
+  });
+}
+
+/** Lists the oldest tickets that have `status`. */
+export async function listOfficeTickets(db: Database, status: TicketStatus): Promise<OfficeTicket[]> {
+  const rows = await db
+    .selectFrom('tickets')
+    .innerJoin('users', 'users.id', 'tickets.userId')
+    .selectAll('tickets')
+    .select(['email', 'language'])
+    .where('status', '=', status)
+    .orderBy('tickets.id')
+    .limit(MAX_OFFICE_TICKET_COUNT)
+    .execute();
+  return rows.map((row) => ({ ...toTicket(row, row.language), memberId: row.memberId, email: row.email }));
+}
+
+/** Stores the reply and notifies the member. Sending the same reply again changes nothing. */
+export async function replyToTicket(
+  context: ServerContext,
+  transaction: Database,
+  reference: string,
+  { reply, status }: TicketReply,
+): Promise<void> {
+  const ticket = await transaction
+    .selectFrom('tickets')
+    .select(['id', 'reference', 'userId', 'type'])
+    .select(sql<boolean | null>`reply = ${reply}::jsonb AND status = ${status}`.as('isUnchanged'))
+    .where('reference', '=', reference.toUpperCase())
+    .executeTakeFirst();
+  if (!ticket) throw createNotFoundError();
+  if (ticket.isUnchanged) return;
+
+  const repliedAt = context.clock.now();
+  await transaction.updateTable('tickets').set({ reply, status, repliedAt }).where('id', '=', ticket.id).execute();
+  await createNotifications(context, transaction, [
+    {
+      userId: ticket.userId,
+      kind: 'reply',
+      deduplicationKey: `ticket:${ticket.id}:${repliedAt.getTime()}`,
+      title: replyNoticeTitle,
+      body: describeReply(ticket.reference),
+      path: ticket.type === 'support' ? '/support' : '/holder?segment=requests',
+    },
+  ]);
+}

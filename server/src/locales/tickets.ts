@@ -1,0 +1,29 @@
+import type { Translations } from '@tonkla/domain/language';
+import type { Ticket } from '@tonkla/domain/schemas/tickets';
+
+import type { MemberMail } from '../mail/mailQueue';
+
+export const replyNoticeTitle = { th: 'เจ้าหน้าที่ตอบกลับแล้ว', en: 'We have replied' };
+
+export function describeReply(reference: string): Translations {
+  return { th: `แตะเพื่ออ่านคำตอบของคำขอ ${reference}`, en: `Tap to read our reply to request ${reference}.` };
+}
+
+/** A holder request's details, such as a bank account, are never mailed. */
+export function composeReceiptMail({ reference, type, details }: Ticket): MemberMail {
+  const messageCopy = `${details.subject}\n\n${details.message}`;
+  const closing: Translations =
+    type === 'support'
+      ? { th: `ข้อความของคุณ:\n\n${messageCopy}`, en: `Your message:\n\n${messageCopy}` }
+      : {
+          th: 'หากคุณไม่ได้ส่งคำขอบริการผู้ถือหลักทรัพย์นี้ โปรดติดต่อเราทันที',
+          en: 'If you did not make this holder service request, contact us at once.',
+        };
+  return {
+    subject: { th: `ได้รับคำขอ ${reference} แล้ว`, en: `We received your request ${reference}` },
+    text: {
+      th: `หมายเลขอ้างอิงของคุณคือ ${reference} เราจะตอบกลับในแอปต้นกล้า\n\n${closing.th}\n`,
+      en: `Your reference is ${reference}. Our reply will appear in the Tonkla app.\n\n${closing.en}\n`,
+    },
+  };
+}
