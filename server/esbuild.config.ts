@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', office: 'src/cli/main.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

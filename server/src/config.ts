@@ -25,9 +25,9 @@ const ConfigSchema = z.object({
 export type Config = z.infer<typeof ConfigSchema>;
 
 /** Throws an error that names every missing or invalid variable of `environment`. An empty value counts as missing. */
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+export function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = ConfigSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => {
@@ -35,4 +35,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     return `  ${name}: ${name in variables ? issue.message : 'Not set'}`;
   });
   throw new Error(`Invalid settings:\n${problems.join('\n')}`);
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseSettings(ConfigSchema, environment);
 }

@@ -1,0 +1,197 @@
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+
+import { IMPORT_KINDS } from './kinds';
+import { parseFile } from './parseFile';
+import { FileError } from './table/fileError';
+
+const parseContent = (kind, content, { name = 'file.csv', ...options } = {}) =>
+  parseFile(name, Buffer.from(content), IMPORT_KINDS[kind], options);
+
+async function parseRecords(...parameters) {
+  const { records, issues } = await parseContent(...parameters);
+  expect(issues).toEqual([]);
+  return records.map((record) => record.fields);
+}
+
+const encodeWindows874 = (text) =>
+  [...text].map((character) => character.charCodeAt(0)).map((code) => (code >= 0x0e00 ? code - 0x0e00 + 0xa0 : code));
+
+function createWorkbook(rows) {
+  const toCell = (value, reference) =>
+    value === true ? `<c r="${reference}" t="b"><v>1</v></c>` : `<c r="${reference}" t="str"><v>${value}</v></c>`;
+  const sheetData = rows.map(
+    (cells, rowIndex) =>
+      `<row r="${rowIndex + 1}">${cells.map((value, index) => toCell(value, `${'ABC'[index]}${rowIndex + 1}`)).join('')}</row>`,
+  );
+  const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  return zipSync({
+    'xl/workbook.xml': strToU8(
+      `<workbook xmlns:r="${relationships}"><sheets><sheet name="A" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    ),
+    'xl/_rels/workbook.xml.rels': strToU8(
+      `<Relationships><Relationship Id="rId1" Type="${relationships}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
+    ),
+    'xl/worksheets/sheet1.xml': strToU8(`<worksheet><sheetData>${sheetData.join('')}</sheetData></worksheet>`),
+  });
+}
+
+describe('a price file', () => {
+  const HEADER = 'symbol,date,close,volume\n';
+  const EXPECTED_BAR = { symbol: 'AAA', date: '2026-08-17', close: 1250.5, volume: 12_000 };
+
+  test.each([
+    ['a vendor layout', '<TICKER>,<DTYYYYMMDD>,<OPEN>,<CLOSE>,<VOL>\nAAA,20260817,1,1250.5,12000\n'],
+    [
+      'a BOM, CRLF, a title and blank rows',
+      '\uFEFFPrices, daily\r\n\r\nVolume,Close,Date,Symbol\r\n,,,\r\n12000,1250.5,2026-08-17,AAA\r\n',
+    ],
+    ['Thai headers and a Buddhist year', 'หลักทรัพย์\tวันที่\tราคาปิด (บาท)\tปริมาณ (หุ้น)\nAAA\t17 ส.ค. 2569\t1,250.50\t12,000'],
+    ['semicolons and decimal commas', 'symbol;date;close;volume\nAAA;17.08.2026;1.250,50;12.000'],
+    ['quoted thousands separators', `${HEADER}AAA, "20,260,817", "1,250.50", "12,000"`],
+    ['a closing total and note', `${HEADER}AAA,2026-08-17,1250.5,1.2E+04\nTotal,,,12000\nSource: the exchange`],
+    ['a row for a day without trades', `${HEADER}AAA,2026-08-14,null,null\nAAA,17-Aug-26,1250.5,12000`],
+  ])('with %s', async (_description, content) => {
+    expect(await parseRecords('prices', content)).toEqual([EXPECTED_BAR]);
+  });
+
+  test('without a symbol column takes --symbol', async () => {
+    const content = 'Date,Close,Adj Close,Volume\n2026-08-17,1250.500000,1100.1,12000';
+    expect(await parseRecords('prices', content, { defaults: { symbol: 'AAA' } })).toEqual([EXPECTED_BAR]);
+  });
+
+  test('without a required column is refused by its name', async () => {
+    await expect(parseContent('prices', 'symbol,date,volume\nAAA,2026-08-17,1')).rejects.toThrow('no column for close');
+  });
+
+  test.each([
+    ['AAA,2026-08-17,1,250.50,12000', 'Has 5 cells but the header has 4'],
+    ['AAA,2026-02-30,1,1', 'date: "2026-02-30" is not a date'],
+    ['AAA,2026-08-17,1.2.3,1', 'close: "1.2.3" is not a number'],
+    ['AAA,2026-08-17,1', 'volume: The value is missing'],
+  ])('reports the row %s', async (row, expectedCause) => {
+    const { issues } = await parseContent('prices', HEADER + row);
+    expect(issues).toEqual([{ location: 'line 2', message: expect.stringContaining(expectedCause) }]);
+  });
+});
+
+describe('dates', () => {
+  const parseDates = async (rows, options) =>
+    (await parseRecords('holidays', `date\n${rows}`, options)).map((holiday) => holiday.date);
+
+  test.each([
+    ['2026-01-01T00:00:00+07:00', '2026-01-01'],
+    ['2025-12-31T17:00:00Z', '2026-01-01'],
+    ['29/2/2571', '2028-02-29'],
+    ['06 February 2026', '2026-02-06'],
+    ['"Friday, August 7, 2026"', '2026-08-07'],
+    ['วันจันทร์ที่ ๑๖ มีนาคม พ.ศ. ๒๕๖๙', '2026-03-16'],
+  ])('%s is %s', async (text, expected) => {
+    expect(await parseDates(text)).toEqual([expected]);
+  });
+
+  test('one day above 12 settles the order for the whole file', async () => {
+    expect(await parseDates('3/9/2026\n19/8/2026')).toEqual(['2026-09-03', '2026-08-19']);
+  });
+
+  test('ambiguous dates are refused with the option to pass', async () => {
+    expect((await parseContent('holidays', 'date\n3/9/2026')).issues[0].message).toContain('--date-format');
+  });
+
+  test('the date order option resolves ambiguous dates', async () => {
+    expect(await parseDates('3/9/2026', { dateOrder: 'monthFirst' })).toEqual(['2026-03-09']);
+  });
+
+  test('a time without an offset is Bangkok time', async () => {
+    const [news] = await parseRecords('news', 'id,title,publishedAt\n1,Title,17/8/2026 4:30 PM');
+    expect(news.publishedAt).toBe('2026-08-17T16:30:00+07:00');
+  });
+});
+
+describe('company lists', () => {
+  test("the exchange's .xls is an HTML table in windows-874", async () => {
+    const html = `<table><tr><td><strong>รายชื่อบริษัท<strong></td></tr>
+      <tr><td><strong>หลักทรัพย์</strong></td><td>บริษัท</td><td>ตลาด</td><td>กลุ่มอุตสาหกรรม</td><td>หมวดธุรกิจ</td></tr>
+      <tr><td>A&B</td><td>บริษัท เอ จำกัด</td><td>mai</td><td>บริการ</td><td><div align="center">-</div></td></tr></table>`;
+    expect(await parseRecords('securities', encodeWindows874(html), { name: 'list.xls' })).toEqual([
+      { symbol: 'A&B', nameTh: 'บริษัท เอ จำกัด', market: 'alt', sector: 'บริการ' },
+    ]);
+  });
+
+  test('a boolean cell of a workbook is the symbol TRUE', async () => {
+    const workbook = createWorkbook([
+      ['Listed companies'],
+      ['Symbol', 'Company', 'Market'],
+      [true, 'Truth Telecom', 'SET'],
+    ]);
+    expect(await parseRecords('securities', workbook, { name: 'list.xlsx' })).toEqual([
+      { symbol: 'TRUE', nameEn: 'Truth Telecom', market: 'main' },
+    ]);
+  });
+
+  test('bytes that are not UTF-8 are refused with the option to pass', async () => {
+    await expect(parseContent('securities', encodeWindows874('หลักทรัพย์\nAAA'))).rejects.toThrow('--encoding');
+  });
+
+  test('an empty signs cell lifts the signs', async () => {
+    const records = await parseRecords('securities', 'symbol,signs\nAAA,sp NC\nBBB,');
+    expect(records.map((record) => record.signs)).toEqual([['SP', 'NC'], []]);
+  });
+});
+
+test('lines are counted by LF, inside quoted cells too', async () => {
+  const content =
+    'symbol,note,exDate,paymentDate\nAAA,"two\nlines\rhere",19/8/2026,3/9/2026\nBBB,,7/9/2026,19/5/2026\n';
+  expect((await parseContent('actions', content, { defaults: { type: 'XD' } })).issues).toEqual([
+    { location: 'line 4', message: 'paymentDate: The payment date is before the ex-date' },
+  ]);
+});
+
+test("the European Central Bank's layout gives a rate per currency", async () => {
+  expect(await parseRecords('fx', 'Date, USD, RUB, THB, \n06 February 2026, 1.1794, N/A, 37.269, \n')).toEqual([
+    { date: '2026-02-06', base: 'EUR', quote: 'THB', rate: 37.269 },
+    { date: '2026-02-06', base: 'EUR', quote: 'USD', rate: 1.1794 },
+  ]);
+});
+
+test('a range of weekdays gives a session per day', async () => {
+  expect(await parseRecords('trading-hours', 'day,open,close\nSat-Sun,9.55,12:30')).toEqual([
+    { weekday: 6, opensAt: '09:55', closesAt: '12:30' },
+    { weekday: 7, opensAt: '09:55', closesAt: '12:30' },
+  ]);
+});
+
+test.each([
+  ['file.csv', 'id,name_th,name_en\ntax,ภาษี,Tax'],
+  ['file.json', '[{ "id": "tax", "name": { "th": "ภาษี", "en": "Tax" } }]'],
+])('%s can hold a text in both languages', async (name, content) => {
+  expect(await parseRecords('topics', content, { name })).toEqual([{ id: 'tax', name: { th: 'ภาษี', en: 'Tax' } }]);
+});
+
+test('a malformed file gives a result or a FileError, never another exception', async () => {
+  const cell = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('"', '1,5', '-', '31/2/2569', '1e999', '25:61', 'Sun-Mon', '<tr><td>'),
+  );
+  const createFileArbitrary = (kind) => {
+    const fields = Object.keys(IMPORT_KINDS[kind].columns).slice(0, 12);
+    const table = fc.array(fc.array(cell)).map((rows) => [fields, ...rows].join('\n'));
+    const json = fc
+      .array(fc.record(Object.fromEntries(fields.map((field) => [field, fc.jsonValue()]))))
+      .map(JSON.stringify);
+    const anyName = fc.constantFrom('a.csv', 'a.json', 'a.xls', 'a.xlsx');
+    const file = fc.oneof(
+      fc.tuple(fc.constant('a.csv'), table),
+      fc.tuple(fc.constant('a.json'), json),
+      fc.tuple(anyName, fc.oneof(table, fc.uint8Array())),
+    );
+    return fc.tuple(fc.constant(kind), file);
+  };
+
+  const files = fc.constantFrom(...Object.keys(IMPORT_KINDS)).chain(createFileArbitrary);
+  const property = fc.asyncProperty(files, async ([kind, [name, content]]) => {
+    await parseContent(kind, content, { name }).catch((error) => expect(error).toBeInstanceOf(FileError));
+  });
+  await fc.assert(property, { seed: 1, numRuns: 600 });
+});
