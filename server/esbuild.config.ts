@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 
-import manifest from './package.json';
+import manifest from './package.json' with { type: 'json' };
 
 await build({
   entryPoints: { main: 'src/main.ts', office: 'src/cli/main.ts' },

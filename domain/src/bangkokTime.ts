@@ -40,3 +40,13 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 export function getIsoWeekday(date: CalendarDate): number {
   return new Date(`${date}T00:00:00Z`).getUTCDay() || 7;
 }
+
+/** Returns the first day of the month that lies `monthOffset` months from that of `date`. */
+export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
+  const [year = 0, month = 1] = date.split('-').map(Number);
+  return getBangkokDate(Date.UTC(year, month - 1 + monthOffset));
+}
+
+export function getCalendarYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { secondsInHour } from 'date-fns/constants';
 
-import type { ContentRecord, ContentSummary } from './schemas/content';
+import type { Content, ContentRecord, ContentSummary, Lesson } from './schemas/content';
 import type { ContentProgress } from './schemas/learning';
 
 /** How long a stream without a duration counts as live. */
@@ -53,4 +53,9 @@ export function completeLesson(progress: ContentProgress, lessonIds: string[], l
     positionSec: 0,
     done: progress.done || nextLessonId === undefined,
   };
+}
+
+/** Returns the lesson to continue with, or undefined if `content` has no lessons. */
+export function findCurrentLesson(content: Content, progress: ContentProgress): Lesson | undefined {
+  return content.lessons.find((lesson) => lesson.id === progress.lessonId) ?? content.lessons[0];
 }

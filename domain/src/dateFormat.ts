@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { th } from 'date-fns/locale/th';
 import { parseISO } from 'date-fns/parseISO';
 
-import { getBangkokDate, getBangkokTime, type CalendarDate, type Instant } from './bangkokTime';
+import { addCalendarDays, getBangkokDate, getBangkokTime, type CalendarDate, type Instant } from './bangkokTime';
 import type { Language } from './language';
 
 export const BUDDHIST_ERA_OFFSET = 543;
@@ -33,4 +33,32 @@ export function formatTime(instant: Instant, language: Language): string {
 export function formatDateTime(instant: Instant, language: Language): string {
   const separator = language === 'th' ? ' ' : ', ';
   return `${formatDate(getBangkokDate(instant), language)}${separator}${formatTime(instant, language)}`;
+}
+
+/** Returns the shortest label that tells how old `instant` is: its time today, and otherwise its date. */
+export function formatTimeOrDate(instant: Instant, now: Date, language: Language): string {
+  const date = getBangkokDate(instant);
+  const today = getBangkokDate(now);
+  if (date === today) return getBangkokTime(instant);
+  return formatDatePattern(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy', language);
+}
+
+/** `weekday` is 1 for Monday. Both 0 and 7 are Sunday. */
+export function formatWeekday(weekday: number, pattern: 'EEEE' | 'EEEEEE', language: Language): string {
+  const knownSunday = '2023-01-01';
+  return formatDatePattern(addCalendarDays(knownSunday, weekday), pattern, language);
+}
+
+export function formatTimeRange(start: Instant, end: Instant, language: Language): string {
+  const date = getBangkokDate(start);
+  if (date !== getBangkokDate(end)) return `${formatDateTime(start, language)} – ${formatDateTime(end, language)}`;
+  return `${formatDate(date, language)} · ${getBangkokTime(start)}–${formatTime(end, language)}`;
+}
+
+/** Formats a video's length as `m:ss` or `h:mm:ss`. */
+export function formatDuration(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { getCalendarYear } from './bangkokTime';
 import { roundDecimal, sumDecimals, type DecimalInput } from './decimal';
 import type { BenefitPayment } from './schemas/holder';
 
@@ -47,7 +48,7 @@ function sumDividends(payments: BenefitPayment[]): DividendTotals {
 }
 
 function getPaymentYear(payment: BenefitPayment): number {
-  return Number(payment.payDate.slice(0, 4));
+  return getCalendarYear(payment.payDate);
 }
 
 /** Returns one summary for each tax year that has dividends, newest first. */

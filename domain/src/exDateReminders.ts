@@ -1,7 +1,9 @@
-import { addCalendarDays, type CalendarDate } from './bangkokTime';
+import { addCalendarDays, createBangkokInstant, type CalendarDate } from './bangkokTime';
 import { getActionMark } from './corporateActions';
 import { formatDatePattern } from './dateFormat';
+import { groupBy } from './groupBy';
 import type { Language, Translations } from './language';
+import type { ScheduledNotification } from './push';
 import type { CorporateAction } from './schemas/corporateActions';
 import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
 
@@ -33,4 +35,25 @@ export function describeExDate(action: CorporateAction, language: Language): str
 
 export function getReminderPath(exDate: CalendarDate): string {
   return `/ex-dates/${exDate}`;
+}
+
+/** Plans one notification for each coming reminder date of `actions`, which must be in order of ex-date. */
+export function planReminders(
+  actions: readonly CorporateAction[],
+  calendar: TradingCalendar,
+  language: Language,
+  now: Date,
+): ScheduledNotification[] {
+  const reminders = actions.flatMap((action) =>
+    getReminderDates(calendar, action.exDate).map((date) => ({ date, action })),
+  );
+  return [...groupBy(reminders, (reminder) => reminder.date)]
+    .map(([date, dueReminders]) => ({
+      id: `ex-date:${date}`,
+      deliverAt: createBangkokInstant(date, '08:00'),
+      title: EX_DATE_REMINDER_TITLE[language],
+      body: dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR),
+      path: getReminderPath(dueReminders[0]?.action.exDate ?? date),
+    }))
+    .filter(({ deliverAt }) => deliverAt > now);
 }

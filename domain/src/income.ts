@@ -4,11 +4,11 @@ import { addCalendarDays, type CalendarDate } from './bangkokTime';
 import { isCashDividend, type CashDividend } from './corporateActions';
 import { roundDecimal, sumDecimals } from './decimal';
 import { TAX_RULES } from './dividendTax';
+import { groupBy } from './groupBy';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { BenefitPayment, IncomeEntry } from './schemas/holder';
 import type { Holding } from './schemas/wealth';
 import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
-import { groupBy } from './groupBy';
 
 /** The longest expected gap from an ex-date without a payment date, or from an announced to the actual payment. */
 const PAYMENT_WINDOW_DAYS = 60;
@@ -96,4 +96,8 @@ export function buildIncomeEntries({ payments, holdings, actions, calendar, toda
     }
   }
   return entries.sort((left, right) => Date.parse(left.date) - Date.parse(right.date));
+}
+
+export function sumNetIncome(entries: readonly IncomeEntry[]): Big {
+  return sumDecimals(entries.map((entry) => entry.net));
 }

@@ -26,6 +26,10 @@ export function formatAmount(value: Figure): string {
   return formatDecimal(value, 2);
 }
 
+export function formatBaht(value: Figure): string {
+  return formatAmount(value).replace(/\d/, '฿$&');
+}
+
 export function formatInteger(value: Figure): string {
   return formatDecimal(value, 0);
 }

@@ -6,3 +6,7 @@ export interface PushMessage {
   /** The app route that a tap opens. */
   path: string;
 }
+
+export interface ScheduledNotification extends PushMessage {
+  deliverAt: Date;
+}

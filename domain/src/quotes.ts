@@ -8,3 +8,8 @@ export function calculateChangePercent(last: DecimalInput, change: DecimalInput 
   const priorClose = new Big(last).minus(change);
   return priorClose.gt(0) ? new Big(change).times(100).div(priorClose) : null;
 }
+
+export function getPriorClose(last: number | null, change: number | null): number | undefined {
+  if (last === null || change === null || change >= last) return undefined;
+  return new Big(last).minus(change).toNumber();
+}

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { setUpTestServer } from '../test/setUpTestServer';
 import { redactEmailAddresses } from './logger';
+import { setUpTestServer } from '../test/setUpTestServer';
 
 const server = setUpTestServer();
 

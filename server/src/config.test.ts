@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { TEST_SETTINGS } from '../test/testServer';
 import { parseConfig } from './config';
+import { TEST_SETTINGS } from '../test/testServer';
 
 const validSettings = { ...TEST_SETTINGS, DATABASE_URL: 'postgres://localhost/tonkla', SMTP_URL: 'smtp://localhost' };
 

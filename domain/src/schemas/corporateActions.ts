@@ -22,7 +22,12 @@ export const CorporateActionSchema = z.object({
 export type CorporateAction = z.infer<typeof CorporateActionSchema>;
 
 export const CalendarQuerySchema = z
-  .object({ from: CalendarDateSchema, to: CalendarDateSchema, symbols: SymbolListParamSchema.optional() })
+  .object({
+    from: CalendarDateSchema,
+    to: CalendarDateSchema,
+    symbols: SymbolListParamSchema.optional(),
+    splitsOnly: z.stringbool().optional(),
+  })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before from' });
 export type CalendarQuery = z.infer<typeof CalendarQuerySchema>;
 

@@ -1,9 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-import { commonMessages } from '../locales/common';
 import { ApiError, createInvalidInputError } from './apiError';
 import { getRequestLanguage } from './request';
+import { commonMessages } from '../locales/common';
 
 /** SQLSTATEs for text that PostgreSQL cannot store or cast: NUL characters, lone surrogates, malformed literals. */
 const INVALID_TEXT_CODES = ['22021', '22P02', '22P05'];

@@ -2,10 +2,10 @@ import { secondsInHour } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { ServerContext } from '../context';
 import type { Config } from '../config';
-import type { Database } from '../db/connection';
+import type { ServerContext } from '../context';
 import { createRateLimitError } from './apiError';
+import type { Database } from '../db/connection';
 import { computeKeyedHash } from '../secrets';
 
 interface HourlyLimit {

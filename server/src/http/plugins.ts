@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Config } from '../config';
 import { createRateLimitError } from './apiError';
 
@@ -39,6 +39,7 @@ export async function registerHttpPlugins(app: FastifyInstance, config: Config):
   await app.register(cors, {
     origin: getWebOrigins(config.REDIRECT_URIS),
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   await app.register(rateLimit, {

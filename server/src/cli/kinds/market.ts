@@ -2,8 +2,8 @@ import { CorporateActionRecordSchema, OtherMarkSchema } from '@tonkla/domain/sch
 import { FxRateRecordSchema } from '@tonkla/domain/schemas/fx';
 import { HolidayRecordSchema, PriceBarRecordSchema, QuoteRecordSchema } from '@tonkla/domain/schemas/marketRecords';
 
-import type { Columns } from '../table/columns';
 import { DATE_COLUMN, PAYMENT_DATE_ALIASES, SYMBOL_COLUMN, type ImportKind } from './importKind';
+import type { Columns } from '../table/columns';
 
 const TRADING_COLUMNS: Columns = {
   symbol: SYMBOL_COLUMN,

@@ -2,8 +2,8 @@ import { HolderRegistrationRecordSchema, PaymentRecordSchema } from '@tonkla/dom
 import { MemberRecordSchema } from '@tonkla/domain/schemas/member';
 import { HoldingRecordSchema } from '@tonkla/domain/schemas/wealth';
 
-import type { Column, Columns } from '../table/columns';
 import { PAYMENT_DATE_ALIASES, SYMBOL_COLUMN, type ImportKind } from './importKind';
+import type { Column, Columns } from '../table/columns';
 
 const MEMBER_ID_COLUMN: Column = {
   type: 'text',

@@ -3,8 +3,8 @@ import { DirectoryRecordSchema } from '@tonkla/domain/schemas/directory';
 import { EventRecordSchema } from '@tonkla/domain/schemas/events';
 import { NewsRecordSchema } from '@tonkla/domain/schemas/news';
 
-import type { Column } from '../table/columns';
 import type { ImportKind } from './importKind';
+import type { Column } from '../table/columns';
 
 const ID_COLUMN: Column = { type: 'text', required: true, aliases: ['รหัส'] };
 const TITLE_COLUMN: Column = { type: 'localizedText', required: true, aliases: ['title', 'name', 'หัวข้อ', 'ชื่อ'] };

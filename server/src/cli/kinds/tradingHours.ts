@@ -1,8 +1,8 @@
 import { TradingSessionSchema } from '@tonkla/domain/schemas/market';
 
-import { parseChoice } from '../table/columns';
-import { FileError } from '../table/fileError';
 import type { ImportKind } from './importKind';
+import { getCellText, parseChoice } from '../table/columns';
+import { FileError } from '../table/fileError';
 
 const WEEKDAY_CHOICES = {
   1: ['mon', 'monday', 'จันทร์', 'วันจันทร์'],
@@ -28,5 +28,6 @@ export const tradingHoursKind: ImportKind = {
     opensAt: { type: 'time', required: true, aliases: ['open', 'opens', 'start', 'from', 'เปิด', 'เวลาเปิด'] },
     closesAt: { type: 'time', required: true, aliases: ['close', 'closes', 'end', 'to', 'ปิด', 'เวลาปิด'] },
   },
-  toRecords: (fields) => parseWeekdays(String(fields.weekday ?? 'Mon-Fri')).map((weekday) => ({ ...fields, weekday })),
+  toRecords: (fields) =>
+    parseWeekdays(getCellText(fields.weekday ?? 'Mon-Fri')).map((weekday) => ({ ...fields, weekday })),
 };

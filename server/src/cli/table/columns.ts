@@ -44,9 +44,10 @@ export function parseChoice(text: string, choices: Record<string, string[]>): st
   throw new FileError(`"${text}" is not one of ${Object.keys(choices).join(', ')}`);
 }
 
-/** Returns the trimmed text of a scalar cell. Excel turns the symbol TRUE into a boolean. */
+/** Returns the trimmed text of a cell. Excel turns the symbol TRUE into a boolean. */
 export function getCellText(cell: unknown): string {
   if (cell === null || cell === undefined) return '';
+  if (typeof cell === 'object') return JSON.stringify(cell);
   return typeof cell === 'boolean' ? String(cell).toUpperCase() : String(cell).trim();
 }
 

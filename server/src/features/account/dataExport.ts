@@ -2,6 +2,7 @@ import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Language } from '@tonkla/domain/language';
 import { HOLDER_REQUEST_TYPES } from '@tonkla/domain/schemas/tickets';
 
+import { listDevices } from './devices';
 import type { ServerContext } from '../../context';
 import { listRegistrations } from '../events/queries';
 import { findHolder, listHolderRegistrations, listPayments } from '../holder/queries';
@@ -16,7 +17,6 @@ import { listTickets } from '../tickets/queries';
 import { listWatchItems } from '../watchlist/queries';
 import { getWealthConsent } from '../wealth/consent';
 import { listHoldings } from '../wealth/queries';
-import { listDevices } from './devices';
 
 const MAX_EXPORTED_NOTIFICATION_COUNT = 100_000;
 

@@ -5,8 +5,6 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
-import type { MarketCache } from '../market/marketCache';
-import { executeOfficeWrite } from '../office/officeWrite';
 import { exportUserData } from './dataExport';
 import {
   deleteUserData,
@@ -16,6 +14,8 @@ import {
   withdrawDeletionRequest,
 } from './deletion';
 import { listDevices, signOutDevice } from './devices';
+import type { MarketCache } from '../market/marketCache';
+import { executeOfficeWrite } from '../office/officeWrite';
 
 function registerMemberRoutes(member: RouteScope, context: ServerContext, marketCache: MarketCache): void {
   member.get('/me/devices', { schema: { response: { 200: z.array(DeviceSchema) } } }, (request) =>

@@ -1,9 +1,9 @@
 import type { Language } from '@tonkla/domain/language';
 import type { PlaylistDetail } from '@tonkla/domain/schemas/content';
 
+import { findContentSummaries } from './queries';
 import type { ServerContext } from '../../context';
 import { localizeColumn } from '../../db/json';
-import { findContentSummaries } from './queries';
 
 /** Lists every playlist, or only `playlistId`, with its published content. A playlist without any is omitted. */
 export async function listPlaylists(

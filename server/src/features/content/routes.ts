@@ -12,15 +12,15 @@ import {
 } from '@tonkla/domain/schemas/content';
 import { z } from 'zod';
 
+import { listPlaylists } from './playlists';
+import { announceContent, withdrawFollowTarget, writeContent, writePlaylists, writeTopics } from './publishing';
+import { getContent, listContent, listTopics } from './queries';
 import type { ServerContext } from '../../context';
 import { deleteById } from '../../db/deleteById';
 import { createNotFoundError } from '../../http/apiError';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
 import { registerOfficeKind } from '../office/officeKind';
-import { listPlaylists } from './playlists';
-import { announceContent, withdrawFollowTarget, writeContent, writePlaylists, writeTopics } from './publishing';
-import { getContent, listContent, listTopics } from './queries';
 
 function registerPublicRoutes(app: RouteScope, context: ServerContext): void {
   app.get(

@@ -15,7 +15,7 @@ const MAX_ACTIONS_PER_RESPONSE = 10_000;
 
 export async function listCorporateActions(
   db: Database,
-  { from, to, symbols }: CalendarQuery,
+  { from, to, symbols, splitsOnly = false }: CalendarQuery,
 ): Promise<CorporateAction[]> {
   const rows = await db
     .selectFrom('corporateActions')
@@ -23,6 +23,7 @@ export async function listCorporateActions(
     .where('exDate', '>=', from)
     .where('exDate', '<=', to)
     .$if(symbols !== undefined, (query) => query.where('symbol', '=', sql<string>`ANY(${symbols})`))
+    .$if(splitsOnly, (query) => query.where('splitFactor', 'is not', null))
     .orderBy('exDate')
     .orderBy('symbol')
     .orderBy('type')

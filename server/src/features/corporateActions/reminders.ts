@@ -10,13 +10,13 @@ import {
 import type { CorporateAction } from '@tonkla/domain/schemas/corporateActions';
 import { sql, type RawBuilder } from 'kysely';
 
+import { listCorporateActions } from './queries';
 import type { ServerContext } from '../../context';
 import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
 import { loadTradingCalendar } from '../market/queries';
 import { createNotificationsFromQuery } from '../notifications/createNotifications';
-import { listCorporateActions } from './queries';
 
 async function listDueActions(db: Database, today: CalendarDate): Promise<CorporateAction[]> {
   const calendar = await loadTradingCalendar(db);

@@ -5,13 +5,13 @@ import {
 } from '@tonkla/domain/schemas/corporateActions';
 import { z } from 'zod';
 
+import { sendExDateReminders } from './reminders';
 import type { ServerContext } from '../../context';
 import { DAYTIME_HOURLY_SCHEDULE } from '../../jobs/queue';
-import { sendExDateReminders } from './reminders';
 import type { Feature } from '../feature';
+import { listCorporateActions, withdrawCorporateAction, writeCorporateActions } from './queries';
 import type { MarketCache } from '../market/marketCache';
 import { registerOfficeKind } from '../office/officeKind';
-import { listCorporateActions, withdrawCorporateAction, writeCorporateActions } from './queries';
 
 export function createCorporateActionsFeature(context: ServerContext, marketCache: MarketCache): Feature {
   return {

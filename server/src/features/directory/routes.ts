@@ -1,11 +1,11 @@
 import { DirectoryRecordSchema, DirectorySchema } from '@tonkla/domain/schemas/directory';
 
+import { getDirectory, writeDirectory } from './queries';
 import type { ServerContext } from '../../context';
 import { deleteById } from '../../db/deleteById';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
 import { registerOfficeKind } from '../office/officeKind';
-import { getDirectory, writeDirectory } from './queries';
 
 export function createDirectoryFeature(context: ServerContext): Feature {
   return {

@@ -1,9 +1,9 @@
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Registrant } from '@tonkla/domain/schemas/events';
 
+import { lockEvent } from './seats';
 import type { Database } from '../../db/connection';
 import { assertNoRecordConflicts } from '../office/recordErrors';
-import { lockEvent } from './seats';
 
 export async function listRegistrants(db: Database, eventId: string): Promise<Registrant[]> {
   const rows = await db

@@ -1,12 +1,12 @@
 import { addCalendarDays, createBangkokInstant, getBangkokDate } from '@tonkla/domain/bangkokTime';
 import type { LocalizedText } from '@tonkla/domain/language';
 
+import type { EventRow } from './queries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { composeCancellationText, describeEvent, eventNoticeTitles } from '../../locales/events';
 import { enqueueMail } from '../../mail/mailQueue';
 import { createNotifications } from '../notifications/createNotifications';
-import type { EventRow } from './queries';
 
 /** Notifies the owner of each of `registrations` once per `notice` and start time. A cancellation is also mailed. */
 export async function sendEventNotice(

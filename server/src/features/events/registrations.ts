@@ -1,12 +1,12 @@
 import { canCancel, getEventStatus } from '@tonkla/domain/events';
 import { sql } from 'kysely';
 
+import type { EventRow } from './queries';
+import { lockEvent, reallocateSeats } from './seats';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { ApiError, createNotFoundError } from '../../http/apiError';
 import { eventMessages } from '../../locales/events';
-import type { EventRow } from './queries';
-import { lockEvent, reallocateSeats } from './seats';
 
 interface RegistrationAttempt {
   userId: string;

@@ -9,17 +9,17 @@ import {
 } from '@tonkla/domain/schemas/events';
 import { z } from 'zod';
 
-import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import { DAYTIME_HOURLY_SCHEDULE } from '../../jobs/queue';
 import type { Feature, RouteScope } from '../feature';
-import { registerOfficeKind } from '../office/officeKind';
-import { executeOfficeWrite } from '../office/officeWrite';
 import { listRegistrants, markAttendance } from './attendance';
 import { sendEventReminders } from './notices';
 import { getEvent, listRegistrations, listUpcomingEvents } from './queries';
 import { cancelRegistration, registerForEvent } from './registrations';
 import { withdrawEvent, writeEvents } from './writeEvents';
+import type { ServerContext } from '../../context';
+import { registerOfficeKind } from '../office/officeKind';
+import { executeOfficeWrite } from '../office/officeWrite';
 
 function registerPublicRoutes(app: RouteScope, context: ServerContext): void {
   app.get('/events', { schema: { response: { 200: z.array(EventSchema) } } }, (request) =>

@@ -1,11 +1,11 @@
 import { canPromoteWaitlist } from '@tonkla/domain/events';
 import { sql } from 'kysely';
 
+import { sendEventNotice } from './notices';
+import type { EventRow } from './queries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { createNotFoundError } from '../../http/apiError';
-import { sendEventNotice } from './notices';
-import type { EventRow } from './queries';
 
 /** Every change to an event's registrations takes this lock first, so seats are counted one change at a time. */
 export async function lockEvent(transaction: Database, eventId: string): Promise<EventRow> {

@@ -1,15 +1,15 @@
 import type { EventRecord } from '@tonkla/domain/schemas/events';
 import { sql } from 'kysely';
 
+import { sendEventNotice } from './notices';
+import type { EventRow } from './queries';
+import { lockEvent, reallocateSeats } from './seats';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { deleteById } from '../../db/deleteById';
 import { upsertRows } from '../../db/recordset';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoRecordConflicts, deduplicateById, type Indexed } from '../office/recordErrors';
-import { sendEventNotice } from './notices';
-import type { EventRow } from './queries';
-import { lockEvent, reallocateSeats } from './seats';
 
 async function cancelEvent(context: ServerContext, transaction: Database, event: EventRow): Promise<void> {
   const registrations = await transaction

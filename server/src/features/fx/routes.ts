@@ -2,12 +2,12 @@ import { deriveFxRate } from '@tonkla/domain/fx';
 import { CurrencyPairSchema, FxRateRecordSchema, FxRateSchema } from '@tonkla/domain/schemas/fx';
 import { z } from 'zod';
 
+import { listFxRates, writeFxRates } from './queries';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { serviceMessages } from '../../locales/services';
 import type { Feature } from '../feature';
 import { registerOfficeKind } from '../office/officeKind';
-import { listFxRates, writeFxRates } from './queries';
 
 export function createFxFeature(context: ServerContext): Feature {
   return {

@@ -10,10 +10,10 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
-import { registerOfficeKind } from '../office/officeKind';
-import { createTicket, listTickets } from '../tickets/queries';
 import { listHolderRegistrations, listPayments, requireHolder } from './queries';
 import { withdrawPayment, writeHolderRegistrations, writePayments } from './writeRecords';
+import { registerOfficeKind } from '../office/officeKind';
+import { createTicket, listTickets } from '../tickets/queries';
 
 function registerMemberRoutes(member: RouteScope, context: ServerContext): void {
   const { db } = context;

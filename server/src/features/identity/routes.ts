@@ -5,18 +5,18 @@ import { AuthorizationRequestSchema, type AuthorizationRequest } from '@tonkla/d
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { createAuthorizationCode } from './authorizationCodes';
+import { deleteExpiredSignInData } from './cleanup';
+import { registerFontRoutes, sendIdentityPage, type IdentityPage } from './pages';
+import { createSignInCodes } from './signInCodes';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { toApiError } from '../../http/errorHandler';
+import { createHourlyLimit } from '../../http/hourlyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { identityMessages } from '../../locales/identity';
 import type { Feature, RouteScope } from '../feature';
 import { findOrCreateUser } from '../members/queries';
-import { createAuthorizationCode } from './authorizationCodes';
-import { deleteExpiredSignInData } from './cleanup';
-import { registerFontRoutes, sendIdentityPage, type IdentityPage } from './pages';
-import { createHourlyLimit } from '../../http/hourlyLimit';
-import { createSignInCodes } from './signInCodes';
 
 const MAX_REQUESTS_PER_CALLER_PER_HOUR = 2000;
 

@@ -6,9 +6,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
+import { createHourlyLimit } from '../../http/hourlyLimit';
 import { identityMessages, signInMail } from '../../locales/identity';
 import { computeKeyedHash } from '../../secrets';
-import { createHourlyLimit } from '../../http/hourlyLimit';
 
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 10;

@@ -22,13 +22,13 @@ async function assertTargetExists(context: ServerContext, { targetType, targetId
   if (!target) throw createNotFoundError();
 }
 
-/** Lists follows, newest first. Followed content that is no longer published is omitted. */
+/** Lists follows, oldest first. Followed content that is no longer published is omitted. */
 export async function listFollows(context: ServerContext, userId: string, language: Language): Promise<Follow[]> {
   const rows = await context.db
     .selectFrom('follows')
     .selectAll()
     .where('userId', '=', userId)
-    .orderBy('createdAt', 'desc')
+    .orderBy('createdAt')
     .execute();
   const contentIds = rows.filter((row) => row.targetType === 'content').map((row) => row.targetId);
   const summariesById = await findContentSummaries(context, contentIds, language);

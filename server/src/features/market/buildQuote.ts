@@ -5,10 +5,10 @@ import type { Quote } from '@tonkla/domain/schemas/market';
 import { adjustPriceForSplits } from '@tonkla/domain/splits';
 import Big from 'big.js';
 
-import { toNullableNumber } from '../../db/numeric';
 import { findMissingPreviousDay } from './missingDays';
 import type { PriceRow } from './queries';
 import type { ReferenceData } from './referenceData';
+import { toNullableNumber } from '../../db/numeric';
 
 export interface CalculatedQuote {
   quote: Quote;

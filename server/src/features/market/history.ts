@@ -10,8 +10,8 @@ import type { HistoryRange, PricePoint } from '@tonkla/domain/schemas/market';
 import { adjustPriceForSplits, getCumulativeSplitFactor } from '@tonkla/domain/splits';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/connection';
 import type { MarketState } from './marketState';
+import type { Database } from '../../db/connection';
 
 const DAY_COUNTS_BY_RANGE = { '1M': 31, '1Y': 366 };
 

@@ -1,10 +1,10 @@
-import type { ServerContext } from '../../context';
-import type { Database } from '../../db/connection';
-import { listenToChannel } from '../../db/listener';
 import { MarketState } from './marketState';
 import { loadPriceRows } from './queries';
 import { loadReferenceData } from './referenceData';
 import { MARKET_CHANNEL } from './revisions';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { listenToChannel } from '../../db/listener';
 
 /** Retries a failed refresh, and covers a LISTEN connection that died without an error. */
 const FALLBACK_REFRESH_INTERVAL_MS = 5_000;

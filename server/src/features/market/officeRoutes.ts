@@ -8,11 +8,11 @@ import {
 
 import type { ServerContext } from '../../context';
 import type { RouteScope } from '../feature';
-import { registerOfficeKind } from '../office/officeKind';
 import type { MarketCache } from './marketCache';
 import { withdrawHoliday, writeHolidays, writeTradingSessions } from './writeCalendar';
 import { writePriceBars, writeQuotes } from './writePrices';
 import { writeSecurities } from './writeSecurities';
+import { registerOfficeKind } from '../office/officeKind';
 
 export function registerMarketOfficeRoutes(office: RouteScope, context: ServerContext, cache: MarketCache): void {
   // The process that accepted a write serves it as soon as it responds.

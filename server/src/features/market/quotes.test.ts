@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { startMarketCache } from './marketCache';
 import { createBar, createQuote, createSecurities } from '../../../test/marketRecords';
 import { setUpServerPerTest } from '../../../test/setUpTestServer';
-import { startMarketCache } from './marketCache';
 
 const server = setUpServerPerTest();
 const [WEDNESDAY, THURSDAY, FRIDAY] = ['2026-08-05', '2026-08-06', '2026-08-07'];

@@ -3,7 +3,6 @@ import type { Market } from '@tonkla/domain/schemas/market';
 import type { Split } from '@tonkla/domain/splits';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/connection';
 import {
   findTradingDate,
   loadSplitsBySymbol,
@@ -12,6 +11,7 @@ import {
   type StoredCalendar,
 } from './queries';
 import { SecurityIndex } from './securityIndex';
+import type { Database } from '../../db/connection';
 
 /** The market data that live quotes do not change within a day. */
 export interface ReferenceData {

@@ -3,8 +3,8 @@ import type { Sector, Security, TradingSign } from '@tonkla/domain/schemas/marke
 import { normalizeSearchText } from '@tonkla/domain/symbols';
 import type { Selectable } from 'kysely';
 
-import type { Securities } from '../../db/schema';
 import { pairSectorNames } from './sectors';
+import type { Securities } from '../../db/schema';
 
 interface IndexEntry {
   localized: Record<Language, Security>;

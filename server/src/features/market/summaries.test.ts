@@ -57,6 +57,11 @@ test("the market's estimated value is the sum over its shares", async () => {
   expect(await getStat()).toMatchObject({ value: 649_550, valueEstimated: true });
 });
 
+test('a sum of published values is not an estimate', async () => {
+  await server.putRecords('quotes', [createQuote('DOWN', 10, 1, { value: 9876.5 })]);
+  expect(await getStat()).toMatchObject({ value: 9876.5, valueEstimated: false });
+});
+
 test("one share's later bar does not change the ranked day", async () => {
   await server.putRecords('prices', [createBar('TIEA', MONDAY, 1)]);
   const { body } = await server.visitor.get('/market/top?category=gainer');

@@ -60,7 +60,7 @@ export function buildMarketStat(
     tradingDate,
     volume: publishedVolume || quotes.reduce((sum, quote) => sum + quote.volume, 0),
     value: publishedValue || sumDecimals(quotes.map((quote) => quote.value)).toNumber(),
-    valueEstimated: !publishedValue,
+    valueEstimated: !publishedValue && quotes.some((quote) => quote.valueEstimated),
     advances: countChanges(1),
     declines: countChanges(-1),
     unchanged: countChanges(0),

@@ -2,10 +2,10 @@ import type { TradingSession } from '@tonkla/domain/schemas/market';
 import type { HolidayRecord } from '@tonkla/domain/schemas/marketRecords';
 import { sql } from 'kysely';
 
+import { beginMarketRevision } from './revisions';
 import type { Database } from '../../db/connection';
 import { upsertRows } from '../../db/recordset';
 import { assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
-import { beginMarketRevision } from './revisions';
 
 export async function writeHolidays(transaction: Database, records: Indexed<HolidayRecord>[]): Promise<void> {
   const holidays = deduplicateRecords(records, 'date', (holiday) => holiday.date);

@@ -5,16 +5,16 @@ import { getClosingInstant } from '@tonkla/domain/tradingCalendar';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 
-import type { ServerContext } from '../../context';
-import type { Database } from '../../db/connection';
-import { createRecordset } from '../../db/recordset';
-import type { WriteOutcome } from '../office/officeKind';
-import { triggerPriceAlerts } from '../priceAlerts/triggerPriceAlerts';
-import { assertNoFutureDates, assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
 import { excludeUnknownSymbols } from './knownSymbols';
 import { findMissingPreviousDay } from './missingDays';
 import { loadSymbolCountsByDate, loadTradingCalendar } from './queries';
 import { beginMarketRevision } from './revisions';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/connection';
+import { createRecordset } from '../../db/recordset';
+import type { WriteOutcome } from '../office/officeKind';
+import { assertNoFutureDates, assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
+import { triggerPriceAlerts } from '../priceAlerts/triggerPriceAlerts';
 
 /** A quote further in the future would block every correct quote until its time. */
 const MAX_CLOCK_SKEW_MINUTES = 5;

@@ -2,10 +2,10 @@ import { detectLanguage, type LocalizedText } from '@tonkla/domain/language';
 import type { SecurityRecord } from '@tonkla/domain/schemas/marketRecords';
 import { sql } from 'kysely';
 
+import { beginMarketRevision } from './revisions';
 import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
 import { assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
-import { beginMarketRevision } from './revisions';
 
 /** A sector given as one string names only the language that it is written in. */
 function splitSectorNames({ th, en }: LocalizedText): LocalizedText {

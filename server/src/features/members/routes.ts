@@ -2,9 +2,9 @@ import { MemberRecordSchema, ProfileUpdateSchema, UserSchema } from '@tonkla/dom
 
 import type { ServerContext } from '../../context';
 import type { Feature } from '../feature';
-import { registerOfficeKind } from '../office/officeKind';
 import { getUser, updateProfile } from './queries';
 import { writeMembers } from './writeMembers';
+import { registerOfficeKind } from '../office/officeKind';
 
 export function createMembersFeature(context: ServerContext): Feature {
   const { db } = context;

@@ -1,12 +1,12 @@
 import type { MemberRecord } from '@tonkla/domain/schemas/member';
 import { sql } from 'kysely';
 
+import { excludeDeletedMembers } from './memberRecords';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoRecordConflicts, deduplicateRecords, type Indexed } from '../office/recordErrors';
-import { excludeDeletedMembers } from './memberRecords';
 
 export async function writeMembers(
   context: ServerContext,

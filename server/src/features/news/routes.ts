@@ -4,10 +4,10 @@ import { NewsItemSchema, NewsQuerySchema, NewsRecordSchema } from '@tonkla/domai
 import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
-import { withdrawPublication } from '../notifications/publications';
-import { registerOfficeKind } from '../office/officeKind';
 import { announceNews, writeNews } from './publishing';
 import { getNewsItem, listNews } from './queries';
+import { withdrawPublication } from '../notifications/publications';
+import { registerOfficeKind } from '../office/officeKind';
 
 export function createNewsFeature(context: ServerContext): Feature {
   return {

@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { sql, type RawBuilder } from 'kysely';
 
+import { createNotificationsFromQuery } from './createNotifications';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { deleteById } from '../../db/deleteById';
 import { createRecordset } from '../../db/recordset';
-import { createNotificationsFromQuery } from './createNotifications';
 
 /** A table whose rows notify members at `published_at`. Its name is also the app's route and the key prefix. */
 type PublicationTable = 'news' | 'content';

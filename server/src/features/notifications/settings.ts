@@ -1,6 +1,6 @@
 import { NOTIFICATION_CATEGORIES, type NotificationPrefs } from '@tonkla/domain/schemas/notifications';
-import { acquireAdvisoryLock } from '../../db/advisoryLock';
 
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/connection';
 import { upsertRows } from '../../db/recordset';
 

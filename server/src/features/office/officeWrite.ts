@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { acquireAdvisoryLock } from '../../db/advisoryLock';
 
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/connection';
 
 interface OfficeWrite {

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Feature } from '../feature';
-import type { MarketCache } from '../market/marketCache';
 import { createPriceAlert, deletePriceAlert, listPriceAlerts } from './queries';
+import type { MarketCache } from '../market/marketCache';
 
 export function createPriceAlertsFeature(context: ServerContext, marketCache: MarketCache): Feature {
   return {

@@ -1,11 +1,11 @@
 import { RefreshRequestSchema, SessionRequestSchema, SessionSchema } from '@tonkla/domain/schemas/session';
 
+import { createSession, deleteExpiredSessions, deleteSessionByToken, refreshSession } from './queries';
 import type { ServerContext } from '../../context';
 import { createUnauthorizedError } from '../../http/apiError';
 import { getBearerToken } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
 import { consumeAuthorizationCode } from '../identity/authorizationCodes';
-import { createSession, deleteExpiredSessions, deleteSessionByToken, refreshSession } from './queries';
 
 function registerSessionRoutes(app: RouteScope, context: ServerContext): void {
   const response = { 200: SessionSchema };

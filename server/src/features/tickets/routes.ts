@@ -11,8 +11,8 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
-import { executeOfficeWrite } from '../office/officeWrite';
 import { createTicket, listOfficeTickets, listTickets, replyToTicket } from './queries';
+import { executeOfficeWrite } from '../office/officeWrite';
 
 export function createTicketsFeature(context: ServerContext): Feature {
   return {

@@ -3,12 +3,12 @@ import type { Security } from '@tonkla/domain/schemas/market';
 import { WatchItemKeySchema, WatchItemSchema, type WatchItem } from '@tonkla/domain/schemas/watchlist';
 import { z } from 'zod';
 
+import { addWatchItem, listWatchItems, removeWatchItem, type WatchItemRow } from './queries';
 import type { ServerContext } from '../../context';
 import { createNotFoundError } from '../../http/apiError';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
 import type { MarketCache } from '../market/marketCache';
-import { addWatchItem, listWatchItems, removeWatchItem, type WatchItemRow } from './queries';
 
 function toWatchItem(row: WatchItemRow, security: Security): WatchItem {
   return { ...row, addedAt: toBangkokIsoString(row.addedAt), security };

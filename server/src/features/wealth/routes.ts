@@ -9,10 +9,10 @@ import { buildPortfolio } from '@tonkla/domain/wealth';
 import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
-import { registerOfficeKind } from '../office/officeKind';
 import { assertWealthConsent, getWealthConsent, grantWealthConsent, revokeWealthConsent } from './consent';
 import { listHoldings } from './queries';
 import { writeHoldings } from './writeHoldings';
+import { registerOfficeKind } from '../office/officeKind';
 
 export function createWealthFeature(context: ServerContext): Feature {
   const { db } = context;

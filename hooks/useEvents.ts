@@ -1,0 +1,64 @@
+import type { ExchangeEvent, Registration } from '@tonkla/domain/schemas/events';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '@/api/apiError';
+import { cancelRegistration, fetchEvent, fetchEvents, fetchRegistrations, registerForEvent } from '@/api/events';
+import { useServices } from '@/services/context';
+
+import { useAction, type Action } from './useAction';
+import { useNotificationPrompt } from './useNotificationPermission';
+import { useNow } from './useNow';
+import { mapResource, useMemberResource, useResource, type Resource } from './useResource';
+
+const EVENTS_KEY = ['events'];
+const REGISTRATIONS_KEY = ['registrations'];
+
+export function useEvents(): Resource<ExchangeEvent[]> {
+  return useResource({ key: [...EVENTS_KEY, 'upcoming'], fetchData: fetchEvents });
+}
+
+export function useExchangeEvent(id: string): Resource<ExchangeEvent> {
+  return useResource({ key: [...EVENTS_KEY, 'detail', id], fetchData: (http) => fetchEvent(http, id) });
+}
+
+function useRegistrationList(): Resource<Registration[]> {
+  return useMemberResource({ key: REGISTRATIONS_KEY, fetchData: fetchRegistrations });
+}
+
+/** Coming events by date, then cancelled and past ones, most recent first. */
+export function useRegistrations(): Resource<Registration[]> {
+  const now = useNow();
+  const isOver = ({ event, state }: Registration): boolean => state === 'cancelled' || new Date(event.endsAt) <= now;
+  return mapResource(useRegistrationList(), (registrations) => [
+    ...registrations.filter((registration) => !isOver(registration)),
+    ...registrations.filter(isOver).reverse(),
+  ]);
+}
+
+export function useActiveRegistration(eventId: string): Registration | undefined {
+  return useRegistrationList().data?.find(
+    (registration) => registration.eventId === eventId && registration.state !== 'cancelled',
+  );
+}
+
+export function useRegister(eventId: string, onEventFull: () => void): Action<{ waitlist: boolean }, Registration> {
+  const { t } = useTranslation();
+  const { showToast, showError } = useServices();
+  const askForNotifications = useNotificationPrompt();
+  return useAction({
+    send: (http, { waitlist }) => registerForEvent(http, eventId, waitlist),
+    invalidates: [EVENTS_KEY, REGISTRATIONS_KEY],
+    onSuccess({ state }) {
+      showToast({
+        kind: 'success',
+        title: t(state === 'waitlisted' ? 'events.joinedWaitlist' : 'events.seatConfirmed'),
+      });
+      askForNotifications();
+    },
+    onError: (error) => (hasErrorCode(error, 'event_full') ? onEventFull() : showError(error)),
+  });
+}
+
+export function useCancelRegistration(): Action<string> {
+  return useAction({ send: cancelRegistration, invalidates: [EVENTS_KEY, REGISTRATIONS_KEY] });
+}

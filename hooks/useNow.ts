@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TICK_INTERVAL_MS = 15_000;
+
+/** Returns the current time, for states that change by the clock alone. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}

@@ -1,0 +1,16 @@
+import type { SupportRequest, Ticket } from '@tonkla/domain/schemas/tickets';
+
+import { createSupportRequest, fetchSupportRequests } from '@/api/support';
+
+import { useAction, type Action } from './useAction';
+import { useMemberResource, type Resource } from './useResource';
+
+const SUPPORT_KEY = ['supportRequests'];
+
+export function useSupportRequests(): Resource<Ticket[]> {
+  return useMemberResource({ key: SUPPORT_KEY, fetchData: fetchSupportRequests });
+}
+
+export function useCreateSupportRequest(): Action<SupportRequest, Ticket> {
+  return useAction({ send: createSupportRequest, invalidates: [SUPPORT_KEY] });
+}

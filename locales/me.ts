@@ -1,0 +1,77 @@
+export const meMessages = {
+  me: {
+    greeting: { en: 'Hello', th: 'สวัสดี' },
+    investor: { en: 'Investor', th: 'นักลงทุน' },
+    watchlist: { en: 'Watchlist', th: 'รายการที่ติดตาม' },
+    watchlistCount: { en: '{{followedCount}} of {{limit}} securities', th: '{{followedCount}} จาก {{limit}} หลักทรัพย์' },
+    emptyWatchlist: { en: 'Follow a security from Market', th: 'เลือกติดตามหลักทรัพย์ได้จากเมนูตลาด' },
+    browsePrices: { en: 'Browse prices', th: 'ดูราคาหลักทรัพย์' },
+    followedNews: { en: 'Followed news', th: 'ข่าวที่ติดตาม' },
+    emptyNews: { en: 'News about the securities you follow appears here.', th: 'ข่าวของหลักทรัพย์ที่คุณติดตามจะแสดงที่นี่' },
+    readMarketNews: { en: 'Read market news', th: 'อ่านข่าวตลาด' },
+    learning: { en: 'My learning', th: 'การเรียนรู้ของฉัน' },
+    emptyLearning: {
+      en: 'Follow a course or a video to keep your progress here.',
+      th: 'ติดตามหลักสูตรหรือวิดีโอเพื่อดูความคืบหน้าที่นี่',
+    },
+    exploreWatch: { en: 'Find something to learn', th: 'ค้นหาเนื้อหา' },
+    events: { en: 'My events', th: 'กิจกรรมของฉัน' },
+    emptyEvents: { en: 'The seminars you register for appear here.', th: 'สัมมนาที่คุณลงทะเบียนจะแสดงที่นี่' },
+    findEvents: { en: 'Find an event', th: 'ค้นหากิจกรรม' },
+  },
+  shortcuts: {
+    title: { en: 'Shortcuts', th: 'เมนูลัด' },
+    edit: { en: 'Edit shortcuts', th: 'แก้ไขเมนูลัด' },
+    empty: { en: 'Pin the services you use most.', th: 'ปักหมุดบริการที่คุณใช้บ่อย' },
+    addFirst: { en: 'Add shortcuts', th: 'เพิ่มเมนูลัด' },
+    pinned: { en: 'Pinned · {{pinnedCount}} of {{limit}}', th: 'ปักหมุดแล้ว {{pinnedCount}} จาก {{limit}}' },
+    available: { en: 'More services', th: 'บริการอื่น ๆ' },
+    dragHint: { en: 'Drag a handle, or use the arrows, to change the order.', th: 'ลากหรือแตะลูกศรเพื่อเปลี่ยนลำดับ' },
+    add: { en: 'Add {{name}}', th: 'เพิ่ม {{name}}' },
+    remove: { en: 'Remove {{name}}', th: 'ลบ {{name}}' },
+    moveUp: { en: 'Move {{name}} up', th: 'เลื่อน {{name}} ขึ้น' },
+    moveDown: { en: 'Move {{name}} down', th: 'เลื่อน {{name}} ลง' },
+    limitReached: {
+      en: 'You can pin up to {{limit}} shortcuts. Remove one first.',
+      th: 'เพิ่มเมนูลัดได้สูงสุด {{limit}} รายการ กรุณาลบบางรายการก่อน',
+    },
+  },
+  notifications: {
+    title: { en: 'Notifications', th: 'การแจ้งเตือน' },
+    bellWithUnread: { en: 'Notifications, {{unreadCount}} unread', th: 'การแจ้งเตือน ยังไม่ได้อ่าน {{unreadCount}} รายการ' },
+    empty: { en: 'Alerts, reminders and replies will appear here.', th: 'ประกาศ การเตือน และคำตอบจะแสดงที่นี่' },
+    unread: { en: 'New', th: 'ใหม่' },
+    markAllRead: { en: 'Mark all as read', th: 'ทำเครื่องหมายว่าอ่านแล้วทั้งหมด' },
+    settings: { en: 'Notification settings', th: 'ตั้งค่าการแจ้งเตือน' },
+    permissionOff: { en: 'Notifications are off on this phone', th: 'การแจ้งเตือนในเครื่องนี้ปิดอยู่' },
+    inboxStillWorks: { en: 'You still find them under the bell.', th: 'คุณยังอ่านได้จากไอคอนกระดิ่ง' },
+    enableInSettings: { en: 'Enable in settings', th: 'เปิดใช้ในการตั้งค่า' },
+    allow: { en: 'Allow notifications', th: 'อนุญาตการแจ้งเตือน' },
+    alwaysSent: {
+      en: 'We always tell you of a cancelled event, a price alert you set, and a reply to your request.',
+      th: 'เราจะแจ้งเสมอเมื่อกิจกรรมถูกยกเลิก ราคาถึงเป้าหมายที่คุณตั้งไว้ หรือมีคำตอบต่อคำขอของคุณ',
+    },
+    categories: {
+      alerts: {
+        name: { en: 'Market alerts', th: 'ประกาศสำคัญจากตลาด' },
+        description: { en: 'Halts, warnings and announcements', th: 'การหยุดซื้อขาย คำเตือน และประกาศ' },
+      },
+      watchlistNews: {
+        name: { en: 'Watchlist news', th: 'ข่าวหลักทรัพย์ที่ติดตาม' },
+        description: { en: 'News on the securities you follow', th: 'เมื่อมีข่าวใหม่ของหลักทรัพย์ที่คุณติดตาม' },
+      },
+      events: {
+        name: { en: 'Events', th: 'กิจกรรม' },
+        description: { en: 'A seat won, a new time, and the day before', th: 'เมื่อได้ที่นั่ง เปลี่ยนเวลา และก่อนวันงาน 1 วัน' },
+      },
+      content: {
+        name: { en: 'New content', th: 'เนื้อหาใหม่' },
+        description: { en: 'In the topics you follow', th: 'ในหัวข้อที่คุณติดตาม' },
+      },
+      xdReminder: {
+        name: { en: 'Ex-date reminders', th: 'เตือนวันขึ้นเครื่องหมาย' },
+        description: { en: 'The day before, for your watchlist', th: 'ล่วงหน้า 1 วัน สำหรับรายการที่ติดตาม' },
+      },
+    },
+  },
+};

@@ -1,0 +1,42 @@
+import { router, type Href } from 'expo-router';
+
+/** A screen that a deep link opened may have nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Closes every pushed screen and shows a tab. */
+export function returnToTab(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}
+
+export function openSecurity(symbol: string): void {
+  router.push({ pathname: '/security/[symbol]', params: { symbol } });
+}
+
+export function openOrderTicket(symbol: string): void {
+  router.push({ pathname: '/demo/order/[symbol]', params: { symbol } });
+}
+
+export function openContent(id: string): void {
+  router.push({ pathname: '/content/[id]', params: { id } });
+}
+
+export function openNewsItem(id: string): void {
+  router.push({ pathname: '/news/[id]', params: { id } });
+}
+
+export function openEvent(id: string): void {
+  router.push({ pathname: '/event/[id]', params: { id } });
+}
+
+export function openMarketSegment(segment: 'prices' | 'news'): void {
+  returnToTab({ pathname: '/market', params: { segment } });
+}
+
+/** Opens a notification's screen. Anything but a route of this app is ignored. */
+export function openNotificationPath(path: string): void {
+  if (/^\/\w/.test(path)) router.push(path as Href);
+}
