@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import SupportForm from '@/components/more/SupportForm';
+import ScrollScreen from '@/components/ui/ScrollScreen';
+
+export default function NewSupportRequestScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen title={t('support.write')} isMemberOnly>
+      <SupportForm />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export { default } from '@/components/app/TabStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,6 @@
+import { useLocalReminders } from '@/hooks/useLocalReminders';
+
+export default function LocalReminderScheduler() {
+  useLocalReminders();
+  return null;
+}

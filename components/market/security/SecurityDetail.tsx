@@ -1,0 +1,58 @@
+import type { Quote, Security } from '@tonkla/domain/schemas/market';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@/components/ui/Button';
+import Column from '@/components/ui/Column';
+import Grid from '@/components/ui/Grid';
+import type { Resource } from '@/hooks/useResource';
+import { useMemberGuard } from '@/hooks/useSession';
+import { openOrderTicket } from '@/utils/navigation';
+
+import ChartCard from './ChartCard';
+import CompanyNews from './CompanyNews';
+import QuoteSummary from './QuoteSummary';
+import SecurityActions from './SecurityActions';
+import TradingFigures from './TradingFigures';
+
+interface SecurityDetailProps {
+  security: Security;
+  quote: Resource<Quote | null>;
+}
+
+export default function SecurityDetail({ security, quote }: SecurityDetailProps) {
+  const { t } = useTranslation();
+  const guardMember = useMemberGuard();
+  const { symbol } = security;
+  const openAlertForm = (): void => router.push({ pathname: '/security/[symbol]/alert', params: { symbol } });
+
+  return (
+    <>
+      <Column gap="md">
+        <QuoteSummary security={security} quote={quote} />
+        {quote.data && <ChartCard quote={quote.data} />}
+        {quote.data && <TradingFigures quote={quote.data} />}
+        {!security.delisted && (
+          <Grid>
+            <Button
+              isCompact
+              variant="secondary"
+              icon="bell"
+              label={t('priceAlerts.open')}
+              onPress={() => guardMember(openAlertForm)}
+            />
+            <Button
+              isCompact
+              variant="secondary"
+              icon="repeat"
+              label={t('security.demoTrade')}
+              onPress={() => openOrderTicket(symbol)}
+            />
+          </Grid>
+        )}
+      </Column>
+      <SecurityActions symbol={symbol} quote={quote.data} />
+      <CompanyNews symbol={symbol} />
+    </>
+  );
+}

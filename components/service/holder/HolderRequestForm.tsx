@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  HolderRequestSchema,
+  MAX_DETAIL_LENGTH,
+  type HolderRequest,
+  type HolderRequestType,
+} from '@tonkla/domain/schemas/tickets';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import TicketForm from '@/components/tickets/TicketForm';
+import FormField from '@/components/ui/FormField';
+import { useCreateHolderRequest } from '@/hooks/useHolder';
+
+const EMPTY_REQUESTS: Record<HolderRequestType, HolderRequest> = {
+  addressChange: { type: 'addressChange', address: '', postcode: '' },
+  bankAccount: { type: 'bankAccount', bankName: '', accountName: '', accountNumber: '' },
+  paymentReissue: { type: 'paymentReissue', payment: '', reason: '' },
+};
+
+interface HolderRequestFormProps {
+  type: HolderRequestType;
+}
+
+export default function HolderRequestForm({ type }: HolderRequestFormProps) {
+  const { t } = useTranslation();
+  const form = useForm<HolderRequest>({
+    resolver: zodResolver(HolderRequestSchema),
+    defaultValues: EMPTY_REQUESTS[type],
+  });
+  const submission = useCreateHolderRequest();
+  const commonProps = { control: form.control, maxLength: MAX_DETAIL_LENGTH };
+
+  return (
+    <TicketForm form={form} submission={submission}>
+      {type === 'addressChange' && (
+        <>
+          <FormField
+            {...commonProps}
+            name="address"
+            label={t('tickets.fields.address')}
+            multiline
+            autoComplete="street-address"
+          />
+          <FormField
+            {...commonProps}
+            name="postcode"
+            label={t('tickets.fields.postcode')}
+            inputMode="numeric"
+            autoComplete="postal-code"
+            invalidMessage={t('holder.invalidPostcode')}
+          />
+        </>
+      )}
+      {type === 'bankAccount' && (
+        <>
+          <FormField {...commonProps} name="bankName" label={t('tickets.fields.bankName')} />
+          <FormField
+            {...commonProps}
+            name="accountName"
+            label={t('tickets.fields.accountName')}
+            hint={t('holder.accountNameHint')}
+            autoComplete="name"
+          />
+          <FormField
+            {...commonProps}
+            name="accountNumber"
+            label={t('tickets.fields.accountNumber')}
+            inputMode="numeric"
+            invalidMessage={t('holder.invalidAccountNumber')}
+          />
+        </>
+      )}
+      {type === 'paymentReissue' && (
+        <>
+          <FormField
+            {...commonProps}
+            name="payment"
+            label={t('tickets.fields.payment')}
+            hint={t('holder.paymentHint')}
+          />
+          <FormField {...commonProps} name="reason" label={t('tickets.fields.reason')} multiline />
+        </>
+      )}
+    </TicketForm>
+  );
+}

@@ -1,0 +1,61 @@
+import { isTargetReached } from '@tonkla/domain/priceAlerts';
+import type { Quote } from '@tonkla/domain/schemas/market';
+import { ALERT_DIRECTIONS, type AlertDirection } from '@tonkla/domain/schemas/priceAlerts';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import LastPrice from '@/components/market/security/LastPrice';
+import Column from '@/components/ui/Column';
+import Notice from '@/components/ui/Notice';
+import NumberField, { parseFieldNumber } from '@/components/ui/NumberField';
+import OnlineButton from '@/components/ui/OnlineButton';
+import Toggle from '@/components/ui/Toggle';
+import { useCreatePriceAlert } from '@/hooks/usePriceAlerts';
+
+interface PriceAlertFormProps {
+  symbol: string;
+  quote: Quote | null;
+}
+
+export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
+  const { t } = useTranslation();
+  const creation = useCreatePriceAlert();
+  const [direction, setDirection] = useState<AlertDirection>('above');
+  const [priceText, setPriceText] = useState('');
+  const price = parseFieldNumber(priceText);
+  const isAlreadyReached = price !== null && quote !== null && isTargetReached(direction, price, quote.last);
+
+  function createAlert(): void {
+    if (price) creation.run({ symbol, direction, price: price.toNumber() }, () => router.replace('/price-alerts'));
+  }
+
+  return (
+    <Column gap="card">
+      <LastPrice quote={quote} />
+      <Toggle
+        label={t('priceAlerts.condition')}
+        values={ALERT_DIRECTIONS}
+        selected={direction}
+        getLabel={(value) => t(`priceAlerts.directions.${value}`)}
+        onSelect={setDirection}
+      />
+      <NumberField
+        label={t('priceAlerts.target')}
+        unit={t('units.baht')}
+        hint={t('priceAlerts.firesOnce')}
+        value={priceText}
+        onChangeText={setPriceText}
+      />
+      {isAlreadyReached && (
+        <Notice tone="warning" icon="warning" title={t(`priceAlerts.alreadyReached.${direction}`)} />
+      )}
+      <OnlineButton
+        label={t('priceAlerts.create')}
+        isDisabled={!price || isAlreadyReached}
+        isBusy={creation.isPending}
+        onPress={createAlert}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import type { DividendTaxSummary } from '@tonkla/domain/dividendTax';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@/components/ui/Button';
+import Grid from '@/components/ui/Grid';
+import { useLanguage } from '@/hooks/useSettings';
+import { useServices } from '@/services/context';
+import { buildTaxCsv, buildTaxHtml } from '@/utils/taxReport';
+
+interface TaxExportButtonsProps {
+  summary: DividendTaxSummary;
+}
+
+export default function TaxExportButtons({ summary }: TaxExportButtonsProps) {
+  const { t } = useTranslation();
+  const { platform, showError } = useServices();
+  const language = useLanguage();
+  const fileName = `tonkla-dividend-tax-${summary.year}`;
+  const exportPdf = (): Promise<void> =>
+    platform.sharing.sharePdf(`${fileName}.pdf`, buildTaxHtml(summary, language, t)).catch(showError);
+  const exportCsv = (): Promise<void> =>
+    platform.sharing.shareTextFile(`${fileName}.csv`, 'text/csv', buildTaxCsv(summary, t)).catch(showError);
+  return (
+    <Grid>
+      <Button isCompact variant="secondary" icon="download" label={t('tax.exportPdf')} onPress={exportPdf} />
+      <Button isCompact variant="secondary" icon="download" label={t('tax.exportCsv')} onPress={exportCsv} />
+    </Grid>
+  );
+}

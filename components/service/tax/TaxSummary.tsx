@@ -1,0 +1,77 @@
+import { formatYear } from '@tonkla/domain/dateFormat';
+import { TAX_RULES, summarizeDividendsByYear } from '@tonkla/domain/dividendTax';
+import { formatBaht } from '@tonkla/domain/numberFormat';
+import type { BenefitPayment } from '@tonkla/domain/schemas/holder';
+import type Big from 'big.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import HideAmountsButton from '@/components/me/HideAmountsButton';
+import YearSegments from '@/components/service/YearSegments';
+import AmountHero from '@/components/ui/AmountHero';
+import Caption from '@/components/ui/Caption';
+import Chip from '@/components/ui/Chip';
+import Column from '@/components/ui/Column';
+import EmptyState from '@/components/ui/EmptyState';
+import FigureCard from '@/components/ui/FigureCard';
+import Grid from '@/components/ui/Grid';
+import ListRow from '@/components/ui/ListRow';
+import Row from '@/components/ui/Row';
+import RowGroup from '@/components/ui/RowGroup';
+import TrailingFigure from '@/components/ui/TrailingFigure';
+import { useAmountMask, useLanguage } from '@/hooks/useSettings';
+
+import DeclarationEstimate from './DeclarationEstimate';
+import TaxExportButtons from './TaxExportButtons';
+
+interface TaxSummaryProps {
+  payments: BenefitPayment[];
+}
+
+export default function TaxSummary({ payments }: TaxSummaryProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const maskAmount = useAmountMask();
+  const [chosenYear, setChosenYear] = useState<number>();
+  const summaries = useMemo(() => summarizeDividendsByYear(payments), [payments]);
+  const summary = summaries.find(({ year }) => year === chosenYear) ?? summaries[0];
+  if (!summary) return <EmptyState icon="tax" message={t('tax.empty')} />;
+
+  const formatFigure = (amount: Big): string => maskAmount(formatBaht(amount));
+  return (
+    <>
+      <Column gap="md">
+        <YearSegments values={summaries.map(({ year }) => year)} selected={summary.year} onSelect={setChosenYear} />
+        <AmountHero label={t('tax.gross')} amount={formatFigure(summary.total.gross)} actions={<HideAmountsButton />} />
+        <Grid>
+          <FigureCard
+            icon="tax"
+            tone="info"
+            label={t('tax.withheld')}
+            value={formatFigure(summary.total.taxWithheld)}
+          />
+          <FigureCard icon="coins" tone="up" label={t('tax.credit')} value={formatFigure(summary.total.taxCredit)} />
+        </Grid>
+      </Column>
+      <DeclarationEstimate dividends={summary.total} />
+      <RowGroup title={t('tax.bySecurity')}>
+        {summary.securities.map(({ symbol, gross, taxWithheld, taxCredit, hasUnknownRate }) => (
+          <ListRow
+            key={symbol}
+            title={symbol}
+            subtitle={`${t('tax.withheld')} ${formatFigure(taxWithheld)}\n${t('tax.credit')} ${formatFigure(taxCredit)}`}
+            trailing={<TrailingFigure value={formatFigure(gross)} />}
+          >
+            {hasUnknownRate && (
+              <Row>
+                <Chip tone="warning" icon="warning" label={t('tax.unknownRate')} />
+              </Row>
+            )}
+          </ListRow>
+        ))}
+      </RowGroup>
+      <TaxExportButtons summary={summary} />
+      <Caption>{t('tax.disclaimer', { year: formatYear(TAX_RULES.year, language) })}</Caption>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatBaht, formatInteger, formatPercent } from '@tonkla/domain/numberFormat';
+import type { Palette } from '@tonkla/domain/palette';
+import type { AssetClass, Holding } from '@tonkla/domain/schemas/wealth';
+import { calculateAssetClassTotals } from '@tonkla/domain/wealth';
+import { lazy } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Caption from '@/components/ui/Caption';
+import ChartLoader from '@/components/ui/charts/ChartLoader';
+import ListRow from '@/components/ui/ListRow';
+import RowGroup from '@/components/ui/RowGroup';
+import Text from '@/components/ui/Text';
+import TrailingFigure from '@/components/ui/TrailingFigure';
+import { useAmountMask } from '@/hooks/useSettings';
+import { makeStyles } from '@/utils/makeStyles';
+import { useTheme } from '@/utils/themeContext';
+
+const DonutCanvas = lazy(() => import('@/components/ui/charts/DonutCanvas'));
+
+const DONUT_SIZE = 168;
+const CLASS_COLORS: Record<AssetClass, keyof Palette> = {
+  equity: 'series1',
+  bond: 'series2',
+  debenture: 'series3',
+  taxFund: 'series4',
+};
+
+interface AllocationCardProps {
+  holdings: Holding[];
+}
+
+export default function AllocationCard({ holdings }: AllocationCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const maskAmount = useAmountMask();
+  const slices = calculateAssetClassTotals(holdings).map(({ assetClass, value, percentage }) => ({
+    label: t(`wealth.assetClasses.${assetClass}`),
+    color: colors[CLASS_COLORS[assetClass]],
+    share: formatPercent(percentage),
+    value,
+  }));
+
+  return (
+    <RowGroup>
+      <View style={styles.donut}>
+        <ChartLoader height={DONUT_SIZE} summary={slices.map(({ label, share }) => `${label} ${share}`).join(', ')}>
+          <DonutCanvas slices={slices.filter((slice) => slice.value > 0)} gapColor={colors.card} />
+        </ChartLoader>
+        <View aria-hidden style={styles.center}>
+          <Text variant="headline" allowFontScaling={false}>
+            {formatInteger(holdings.length)}
+          </Text>
+          <Caption allowFontScaling={false}>{t('wealth.holdingUnit', { count: holdings.length })}</Caption>
+        </View>
+      </View>
+      {slices.map(({ label, color, share, value }) => (
+        <ListRow
+          key={label}
+          leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
+          title={label}
+          trailing={<TrailingFigure value={maskAmount(formatBaht(value))} caption={share} />}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  donut: { width: DONUT_SIZE, alignSelf: 'center', marginVertical: space.gutter },
+  center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  swatch: { width: space.md, height: space.md, borderRadius: radius.circle },
+}));

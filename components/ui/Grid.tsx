@@ -1,0 +1,29 @@
+import { Children, type ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+
+import { makeStyles } from '@/utils/makeStyles';
+
+/** Above this text size, a figure no longer fits half a row. */
+export const LARGE_FONT_SCALE = 1.3;
+
+interface GridProps {
+  children: ReactNode;
+}
+
+/** Two equal columns, or one when text is enlarged. */
+export default function Grid({ children }: GridProps) {
+  const styles = useStyles();
+  const flexBasis = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '100%' : '40%';
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => (
+        <View style={[styles.cell, { flexBasis }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1 },
+}));

@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useTheme } from '@/utils/themeContext';
+
+import Text, { type TextProps } from './Text';
+
+/** Anuphan's widest digit, as a share of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.6;
+
+interface LargeFigureProps extends Pick<TextProps, 'color' | 'tone'> {
+  children: string;
+}
+
+/** A headline figure that shrinks to stay on one line, because a wrapped amount is easily misread. */
+export default function LargeFigure({ children, ...textProps }: LargeFigureProps) {
+  const { type, space } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const availableWidth = useContentWidth() - 2 * space.gutter;
+  const fittingSize = availableWidth / (children.length * CHARACTER_WIDTH_RATIO * fontScale);
+  return (
+    <Text {...textProps} variant="display" style={{ fontSize: Math.min(type.display.fontSize, fittingSize) }}>
+      {children}
+    </Text>
+  );
+}

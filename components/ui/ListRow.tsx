@@ -1,0 +1,64 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import { makeStyles } from '@/utils/makeStyles';
+import { useTheme } from '@/utils/themeContext';
+
+import Caption from './Caption';
+import Column from './Column';
+import IconTile from './IconTile';
+import Row from './Row';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Limits the title and subtitle to this many lines each. */
+  lineLimit?: number;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  lineLimit,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+}: ListRowProps) {
+  const { colors, size } = useTheme();
+  const styles = useStyles();
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={lineLimit}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && <Caption numberOfLines={lineLimit}>{subtitle}</Caption>}
+        {Boolean(children) && <View style={styles.details}>{children}</View>}
+      </Column>
+      {trailing ??
+        (onPress && <Feather name="chevron-right" size={size.icon} color={colors.secondaryText} aria-hidden />)}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { paddingHorizontal: space.card, paddingVertical: space.md },
+  details: { marginTop: space.xs },
+}));
