@@ -1,0 +1,3 @@
+import { runExpo } from './expoCli';
+
+await runExpo(process.argv.slice(2));
