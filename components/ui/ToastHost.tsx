@@ -61,7 +61,13 @@ export default function ToastHost() {
   return (
     <View style={[styles.host, !toast.onPress && styles.passive, { top: insets.top }]}>
       <Animated.View entering={FadeInUp.duration(160)}>
-        {toast.onPress ? <Touchable onPress={handlePress}>{content}</Touchable> : content}
+        {toast.onPress ? (
+          <Touchable aria-label={`${toast.title} ${toast.body ?? ''}`} onPress={handlePress}>
+            {content}
+          </Touchable>
+        ) : (
+          content
+        )}
       </Animated.View>
     </View>
   );

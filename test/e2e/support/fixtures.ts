@@ -8,6 +8,7 @@ import { startPriceSimulator } from '../../../dev/server/priceSimulator';
 /** Gives each test the web build and its own empty backend. */
 export const test = baseTest.extend({
   appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const webServer = await serveWebBuild();
       await provide(webServer.url);

@@ -1,0 +1,237 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import {
+  chooseOption,
+  confirmDialog,
+  expectNoText,
+  expectText,
+  fillField,
+  findButton,
+  openTab,
+  tapButton,
+} from './support/app';
+import { test } from './support/fixtures';
+import {
+  createQuote,
+  getDateFromToday,
+  grantConsent,
+  pinShortcuts,
+  seedEvent,
+  seedHoldings,
+  seedMarket,
+} from './support/records';
+
+test.beforeEach(({ backend }) => seedMarket(backend));
+
+function seedDividend(backend, { memberId }, overrides) {
+  const payment = {
+    memberId,
+    symbol: 'AAA',
+    type: 'dividend',
+    payDate: '2026-04-20',
+    gross: 100_000,
+    taxWithheld: 10_000,
+    corporateTaxRate: 20,
+  };
+  return backend.putRecords('payments', [{ ...payment, ...overrides }]);
+}
+
+test('a registration can be made and cancelled', async ({ page, backend, member }) => {
+  await seedEvent(backend);
+  await page.goto('/event/seminar');
+  await tapButton(page, 'Register');
+  await expectText(page, '49 seats left');
+  await tapButton(page, 'Cancel registration');
+  await confirmDialog(page, 'Cancel registration');
+  await expectText(page, '50 seats left');
+  expect(await member.callApi('GET', '/me/registrations')).toMatchObject([{ state: 'cancelled' }]);
+});
+
+test('a shortcut can be moved without dragging', async ({ page, member }) => {
+  await pinShortcuts(member, ['wealth', 'events']);
+  await page.goto('/me/shortcuts');
+  await tapButton(page, 'Move Events up');
+  await tapButton(page, 'Back');
+  await expect(page.getByTestId('shortcut')).toHaveText(['Events', 'My Wealth']);
+});
+
+test.describe('holder e-service', () => {
+  test('a 403 replaces cached payments', async ({ page, backend, member }) => {
+    await seedDividend(backend, member);
+    await page.goto('/holder?segment=payments');
+    await expectText(page, '฿90,000.00');
+    await backend.putRecords('members', [
+      { memberId: member.memberId, email: member.email, holderServicesEnabled: false },
+    ]);
+    await tapButton(page, 'Refresh');
+    await expectText(page, 'Service unavailable for this account');
+    await expectNoText(page, '฿90,000.00');
+  });
+
+  test('a change of address is checked and sent', async ({ page, member }) => {
+    await page.goto('/holder');
+    await openTab(page, 'Requests');
+    await tapButton(page, 'Change of address');
+    await fillField(page, 'New address', '9 ถนนสุขุมวิท');
+    await tapButton(page, 'Send');
+    await expectText(page, 'Enter the 5 digits of the postcode.');
+    await fillField(page, 'Postcode', '๑๐๑๑๐');
+    await tapButton(page, 'Send');
+    await tapButton(page, 'Done');
+    await expectText(page, 'Received');
+    expect(await member.callApi('GET', '/me/holder/requests')).toMatchObject([{ details: { postcode: '10110' } }]);
+  });
+});
+
+test.describe('calculators', () => {
+  test('the dividend yield appears as one types', async ({ page }) => {
+    await page.goto('/tools/dividend-yield');
+    await fillField(page, 'Dividend per share', '0,145');
+    await fillField(page, 'Payments per year', '๒');
+    await fillField(page, 'Share price', '8');
+    await expectText(page, '3.63%');
+  });
+
+  for (const [text, message] of [
+    ['0', 'Enter a number above zero.'],
+    ['1.2.3', 'Enter a number, such as 12.50.'],
+    [' ', 'Fill in this field.'],
+  ]) {
+    test(`the price "${text}" gets a message`, async ({ page }) => {
+      await page.goto('/tools/dividend-yield');
+      await fillField(page, 'Share price', text);
+      await expectText(page, message);
+    });
+  }
+
+  test('the average cost ignores a blank purchase', async ({ page }) => {
+    await page.goto('/tools/average-cost');
+    await tapButton(page, 'Add a purchase');
+    for (const [index, text] of ['100', '50', '200', '51.25'].entries())
+      await page.getByRole('textbox').nth(index).fill(text);
+    await expectText(page, '฿50.83');
+  });
+});
+
+test.describe('demo trading', () => {
+  test('two taps at once place one order', async ({ page }) => {
+    await page.goto('/demo/order/AAA');
+    await findButton(page, 'Buy AAA').evaluate((button) => [button.click(), button.click()]);
+    await expect(findButton(page, /^AAA 100 shares/)).toBeVisible();
+  });
+
+  test('a sale after a restart realises the profit', async ({ page, backend }) => {
+    await page.goto('/security/AAA');
+    await tapButton(page, 'Demo trade');
+    await tapButton(page, 'Buy AAA');
+    await backend.putRecords('quotes', [createQuote('AAA', 60, 10)]);
+    await page.goto('/demo');
+    await tapButton(page, /^AAA 100 shares/);
+    await expectText(page, '60.00');
+    await chooseOption(page, 'Sell');
+    await tapButton(page, 'Sell AAA');
+    await expect(page.getByText('Realised P/L+1,000.00', { exact: true })).toBeVisible();
+  });
+
+  test('a position follows a split', async ({ page, backend }) => {
+    await backend.putRecords('securities', [{ symbol: 'SPLIT', nameEn: 'Split Company', market: 'main' }]);
+    await backend.putRecords('prices', [{ symbol: 'SPLIT', date: getDateFromToday(-1), close: 480, volume: 100 }]);
+    await page.goto('/demo/order/SPLIT');
+    await tapButton(page, 'Buy SPLIT');
+    await backend.putRecords('actions', [
+      { symbol: 'SPLIT', type: 'other', exDate: getDateFromToday(0), splitFactor: 10 },
+    ]);
+    await backend.putRecords('quotes', [createQuote('SPLIT', 49, 1)]);
+    await page.goto('/demo');
+    await expect(findButton(page, /^SPLIT 1,000 shares.*\+1,000\.00$/)).toBeVisible();
+  });
+
+  test('a reset asks first and restores the cash', async ({ page }) => {
+    await page.goto('/demo/order/AAA');
+    await tapButton(page, 'Buy AAA');
+    await tapButton(page, 'Reset account');
+    await confirmDialog(page, 'Reset account');
+    await expect(page.getByText('Cash฿1,000,000.00')).toBeVisible();
+  });
+});
+
+test('a partner app that is not installed opens its store page', async ({ page, backend }) => {
+  const storeUrl = `${backend.mediaUrl}/bars.webp`;
+  await backend.putRecords('directory', [
+    {
+      id: 'trade',
+      kind: 'partnerApp',
+      name: 'Trade App',
+      url: 'trade-app://home',
+      appStoreUrl: storeUrl,
+      playStoreUrl: storeUrl,
+    },
+  ]);
+  await page.goto('/partners');
+  const [storePage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('link', { name: 'Trade App' }).click(),
+  ]);
+  await expect(storePage).toHaveURL(storeUrl);
+});
+
+test('an estimated dividend becomes a paid one without being counted twice', async ({ page, backend, member }) => {
+  const today = getDateFromToday(0);
+  await Promise.all([seedHoldings(backend, member), grantConsent(member)]);
+  await backend.putRecords('actions', [
+    { symbol: 'AAA', type: 'XD', exDate: getDateFromToday(-10), paymentDate: today, amountPerShare: 2 },
+  ]);
+  await page.goto('/income');
+  await expectText(page, 'Still to come: about ฿360.00');
+
+  await seedDividend(backend, member, { payDate: today, gross: 400, taxWithheld: 40 });
+  await tapButton(page, 'Refresh');
+  await expectText(page, 'Paid');
+  await expectText(page, 'Still to come: about ฿0.00');
+});
+
+test.describe('the dividend tax summary', () => {
+  test.beforeEach(({ backend, member }) => seedDividend(backend, member));
+
+  test('tells what declaring brings back, without sending the income', async ({ page }) => {
+    const requestTexts = [];
+    page.on('request', (request) => requestTexts.push(`${request.url()} ${request.postData()}`));
+    await page.goto('/dividend-tax');
+    await fillField(page, 'Your other net income that year', '400,000');
+    await expectText(page, 'Declaring brings back about ฿21,250.00.');
+    expect(requestTexts.join()).not.toMatch(/400,?000/);
+  });
+
+  test('exports a report for printing', async ({ page }) => {
+    await page.goto('/dividend-tax');
+    const [report] = await Promise.all([page.waitForEvent('popup'), tapButton(page, 'Export PDF')]);
+    await expect(report.getByRole('row').last()).toHaveText('Total100,000.0010,000.0025,000.00');
+  });
+
+  test.describe('in Thai', () => {
+    test.use({ locale: 'th-TH' });
+
+    test('exports CSV with a byte order mark and no formula', async ({ page, backend, member }) => {
+      await seedDividend(backend, member, { symbol: '=1+1', corporateTaxRate: null });
+      await page.goto('/dividend-tax');
+      const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'ส่งออก CSV')]);
+      const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
+      expect(lines[0]).toMatch(/^\uFEFFหลักทรัพย์,/);
+      expect(lines[1]).toBe(`"'=1+1",100000.00,10000.00,0.00,ไม่ทราบอัตราภาษี จึงไม่มีเครดิต`);
+    });
+  });
+});
+
+test('a price alert is pushed when the price gets there', async ({ page, backend, member }) => {
+  await Promise.all([page.waitForResponse('**/me/push-token'), page.goto('/security/AAA')]);
+  await tapButton(page, 'Price alert');
+  await fillField(page, 'Target price', '55');
+  await tapButton(page, 'Set alert');
+  await expectText(page, 'AAA at or above 55.00');
+
+  await backend.putRecords('quotes', [createQuote('AAA', 55.25, 5.75)]);
+  await expectText(page, 'AAA rose to your target of 55.00. Last price: 55.25');
+  expect(await member.callApi('GET', '/me/price-alerts')).toMatchObject([{ triggeredAt: expect.any(String) }]);
+});
