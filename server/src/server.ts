@@ -15,8 +15,8 @@ export async function startServer(context: ServerContext): Promise<RunningServer
   await migrateDatabase(context);
   const features = await createFeatures(context);
   const app = await buildApp(context, features);
-  const url = await app.listen({ host: context.config.HOST, port: context.config.PORT });
   const jobRunner = await startJobRunner(context, features);
+  const url = await app.listen({ host: context.config.HOST, port: context.config.PORT });
 
   return {
     url,
