@@ -10,6 +10,8 @@ import type { Platform } from '@/platform/types';
 import { ServicesContext } from '@/services/context';
 import { createServices, type Services } from '@/services/createServices';
 
+import { routeContext } from './routeContext';
+
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
@@ -35,7 +37,7 @@ export default function App({ platform }: AppProps) {
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         <AppearanceProvider>
-          <ExpoRoot context={require.context('./app')} />
+          <ExpoRoot context={routeContext} />
         </AppearanceProvider>
       </QueryClientProvider>
     </ServicesContext>

@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 
 import { findButton, openIdentityPage, submitIdentityField } from './support/app';
 import { sampleTest as test } from './support/fixtures';
-import { openScreen, prepareInvestor, SCREEN_PATHS } from './support/tour';
+import { openScreen, prepareInvestor } from './support/tour';
+import { SCREEN_PATHS } from '../support/screenPaths';
 
 // In one worker, the samples are loaded once.
 test.describe.configure({ mode: 'default', timeout: 900_000 });

@@ -1,7 +1,8 @@
 // Writes screenshots/<variant>/<screen>.png. Select variants with `npm run screenshots -- --grep th-dark`.
 import { openIdentityPage, submitIdentityField } from './support/app';
 import { sampleTest, test } from './support/fixtures';
-import { openScreen, prepareInvestor, SCREEN_PATHS } from './support/tour';
+import { openScreen, prepareInvestor } from './support/tour';
+import { SCREEN_PATHS } from '../support/screenPaths';
 
 const TOUR_TIMEOUT_MS = 900_000;
 

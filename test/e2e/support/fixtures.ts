@@ -1,6 +1,6 @@
 import { test as baseTest } from '@playwright/test';
 
-import { startBackend } from './backend';
+import { startBackend } from '../../support/backend';
 import { loadSamples } from '../../../dev/samples/loadSamples';
 import { serveWebBuild } from '../../../dev/server/loopbackServer';
 import { startPriceSimulator } from '../../../dev/server/priceSimulator';

@@ -4,8 +4,8 @@ import { findOrCreateUser } from '@tonkla/server/features/members/queries';
 import { createSession } from '@tonkla/server/features/sessions/queries';
 import { enqueueJob } from '@tonkla/server/jobs/queue';
 
-import { createTemporaryDatabase } from '../../../dev/server/databases';
-import { startDevServer } from '../../../dev/server/devServer';
+import { createTemporaryDatabase } from '../../dev/server/databases';
+import { startDevServer } from '../../dev/server/devServer';
 
 /** Starts the real server, with its jobs, SMTP and the local push gateway, on a temporary database. */
 export async function startBackend(appUrl) {
