@@ -1,5 +1,5 @@
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
 import type { Feature } from './features/feature';
@@ -7,6 +7,7 @@ import { createNotFoundError } from './http/apiError';
 import { handleError } from './http/errorHandler';
 import { registerHttpPlugins } from './http/plugins';
 import { requireMember, requireOfficeKey } from './http/scopes';
+import { compileSerializer } from './http/serializer';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -26,7 +27,7 @@ export async function buildApp(context: ServerContext, features: Feature[]): Pro
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw createNotFoundError();

@@ -67,7 +67,14 @@ export function createListParamSchema<Item>(
     .pipe(z.array(itemSchema).max(maxCount));
 }
 
-export const SymbolListParamSchema = createListParamSchema(SymbolSchema, MAX_SYMBOLS_PER_REQUEST);
+/** Normalizes the list as one string, which costs a poll far less than normalizing each symbol. */
+export const SymbolListParamSchema = z
+  .string()
+  .transform((text) => normalizeSymbol(text).split(',').filter(Boolean))
+  .refine(
+    (symbols) => symbols.length <= MAX_SYMBOLS_PER_REQUEST,
+    `Expected at most ${MAX_SYMBOLS_PER_REQUEST} symbols`,
+  );
 
 /** An id that the back office chooses. */
 export const RecordIdSchema = createTextSchema(100);

@@ -4,6 +4,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 
 import type { ServerContext } from '../../context';
+import { createBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/connection';
 import { computeKeyedHash, generateToken, hashToken } from '../../secrets';
 import { getUser } from '../members/queries';
@@ -11,16 +12,20 @@ import { getUser } from '../members/queries';
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const SESSION_LIFETIME_DAYS = 30;
 
-export function findActiveSession(
+const listSessionsByAccessTokenHash = createBatchedQuery('accessTokenHash', (db, anyHash) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'accessTokenHash', 'accessExpiresAt'])
+    .where('accessTokenHash', '=', anyHash)
+    .execute(),
+);
+
+export async function findActiveSession(
   { db, clock }: ServerContext,
   accessToken: string,
 ): Promise<{ id: string; userId: string } | undefined> {
-  return db
-    .selectFrom('sessions')
-    .select(['id', 'userId'])
-    .where('accessTokenHash', '=', hashToken(accessToken))
-    .where('accessExpiresAt', '>', clock.now())
-    .executeTakeFirst();
+  const sessions = await listSessionsByAccessTokenHash(db, hashToken(accessToken));
+  return sessions.find((session) => session.accessExpiresAt > clock.now());
 }
 
 export function createSession({ db, clock }: ServerContext, userId: string, deviceName?: string): Promise<Session> {

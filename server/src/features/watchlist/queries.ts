@@ -2,6 +2,7 @@ import { MAX_WATCHLIST_SIZE } from '@tonkla/domain/schemas/watchlist';
 import type { Selectable } from 'kysely';
 
 import type { ServerContext } from '../../context';
+import { createBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/connection';
 import type { WatchItems } from '../../db/schema';
 import { ApiError } from '../../http/apiError';
@@ -10,9 +11,9 @@ import { executeWithUserLock } from '../members/queries';
 
 export type WatchItemRow = Selectable<WatchItems>;
 
-export function listWatchItems(db: Database, userId: string): Promise<WatchItemRow[]> {
-  return db.selectFrom('watchItems').selectAll().where('userId', '=', userId).orderBy('sortOrder').execute();
-}
+export const listWatchItems = createBatchedQuery('userId', (db, anyUserId) =>
+  db.selectFrom('watchItems').selectAll().where('userId', '=', anyUserId).orderBy('sortOrder').execute(),
+);
 
 /** Appends `symbol` to the watchlist, or resolves to its existing item. */
 export function addWatchItem({ db, clock }: ServerContext, userId: string, symbol: string): Promise<WatchItemRow> {

@@ -2,12 +2,17 @@ import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { WealthConsent } from '@tonkla/domain/schemas/wealth';
 
 import type { ServerContext } from '../../context';
+import { createBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/connection';
 import { ApiError } from '../../http/apiError';
 import { wealthMessages } from '../../locales/wealth';
 
+const listConsentRows = createBatchedQuery('userId', (db, anyUserId) =>
+  db.selectFrom('wealthConsents').selectAll().where('userId', '=', anyUserId).execute(),
+);
+
 export async function getWealthConsent(db: Database, userId: string): Promise<WealthConsent> {
-  const row = await db.selectFrom('wealthConsents').selectAll().where('userId', '=', userId).executeTakeFirst();
+  const [row] = await listConsentRows(db, userId);
   if (!row) return { granted: false, grantedAt: null, revokedAt: null };
   return {
     granted: row.revokedAt === null,

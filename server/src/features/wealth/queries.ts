@@ -2,12 +2,12 @@ import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Language } from '@tonkla/domain/language';
 import type { Holding } from '@tonkla/domain/schemas/wealth';
 
+import { createBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/connection';
 import { localizeColumn } from '../../db/json';
 
-/** Lists holdings by descending value. The caller must have checked the user's consent. */
-export async function listHoldings(db: Database, userId: string, language: Language): Promise<Holding[]> {
-  const rows = await db
+const listHoldingRows = createBatchedQuery('userId', (db, anyUserId) =>
+  db
     .selectFrom('users')
     .innerJoin('members', 'members.email', 'users.email')
     .innerJoin('holdingSnapshots as snapshots', 'snapshots.memberId', 'members.memberId')
@@ -16,12 +16,16 @@ export async function listHoldings(db: Database, userId: string, language: Langu
     )
     .leftJoin('securities', 'securities.symbol', 'holdings.symbol')
     .selectAll('holdings')
-    .select(['snapshots.asOf', 'nameTh', 'nameEn', 'securities.symbol as listedSymbol'])
-    .where('users.id', '=', userId)
+    .select(['users.id as userId', 'snapshots.asOf', 'nameTh', 'nameEn', 'securities.symbol as listedSymbol'])
+    .where('users.id', '=', anyUserId)
     .orderBy('marketValue', 'desc')
     .orderBy('holdings.symbol')
-    .execute();
+    .execute(),
+);
 
+/** Lists holdings by descending value. The caller must have checked the user's consent. */
+export async function listHoldings(db: Database, userId: string, language: Language): Promise<Holding[]> {
+  const rows = await listHoldingRows(db, userId);
   return rows.map((row) => ({
     id: row.id,
     userId,

@@ -1,0 +1,8 @@
+import buildSerializer, { type Schema } from 'fast-json-stringify';
+import { z } from 'zod';
+
+/** Compiles a response schema to a serializer, which omits undeclared fields and is faster than parsing with zod. */
+export function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  // OpenAPI 3.0 writes `nullable` where JSON Schema writes `anyOf`, whose branches would each be validated.
+  return buildSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
+}
