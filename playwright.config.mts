@@ -21,6 +21,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'screenshots', testMatch: '*screenshots.ts' },
   ],
 });
