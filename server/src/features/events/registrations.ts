@@ -89,12 +89,8 @@ export function cancelRegistration(context: ServerContext, userId: string, regis
   });
 }
 
-/** Deletes all of a user's registrations, whatever the deadline, and passes their seats on. */
-export async function deleteRegistrations(
-  context: ServerContext,
-  transaction: Database,
-  userId: string,
-): Promise<void> {
+/** Ordered by id, so that concurrent callers lock the events in the same order. */
+async function listRegisteredEventIds(transaction: Database, userId: string): Promise<string[]> {
   const registrations = await transaction
     .selectFrom('registrations')
     .select('eventId')
@@ -102,9 +98,42 @@ export async function deleteRegistrations(
     .where('userId', '=', userId)
     .orderBy('eventId')
     .execute();
-  for (const { eventId } of registrations) {
+  return registrations.map((registration) => registration.eventId);
+}
+
+/** Deletes all of a user's registrations, whatever the deadline, and passes their seats on. */
+export async function deleteRegistrations(
+  context: ServerContext,
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  for (const eventId of await listRegisteredEventIds(transaction, userId)) {
     await lockEvent(transaction, eventId);
     await transaction.deleteFrom('registrations').where('userId', '=', userId).where('eventId', '=', eventId).execute();
+    await reallocateSeats(context, transaction, eventId);
+  }
+}
+
+/** Moves the registrations of `sourceId` to `targetId`. Of several for one event, the most advanced one stays. */
+export async function mergeRegistrations(
+  context: ServerContext,
+  transaction: Database,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  for (const eventId of await listRegisteredEventIds(transaction, sourceId)) {
+    await lockEvent(transaction, eventId);
+    await sql`
+      DELETE FROM registrations WHERE id IN (
+        SELECT id FROM registrations WHERE event_id = ${eventId} AND user_id IN (${sourceId}, ${targetId})
+        ORDER BY array_position('{attended,registered,waitlisted,cancelled}', state), sequence_number OFFSET 1
+      )`.execute(transaction);
+    await transaction
+      .updateTable('registrations')
+      .set({ userId: targetId })
+      .where('userId', '=', sourceId)
+      .where('eventId', '=', eventId)
+      .execute();
     await reallocateSeats(context, transaction, eventId);
   }
 }

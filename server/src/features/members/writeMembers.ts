@@ -2,6 +2,7 @@ import type { MemberRecord } from '@tonkla/domain/schemas/member';
 import { sql } from 'kysely';
 
 import { excludeDeletedMembers } from './memberRecords';
+import { moveAccounts, type EmailChange } from './moveAccounts';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { createRecordset } from '../../db/recordset';
@@ -36,17 +37,10 @@ export async function writeMembers(
       .map(({ index, memberId }) => ({ index, message: `email: Already belongs to member ${memberId}` })),
   );
 
-  // The accounts at the old and the new address both change owner, so each must sign in and consent again.
-  await sql`
-    WITH affected_users AS (
-      SELECT users.id FROM ${input}
-      JOIN members ON members.member_id = input."memberId" AND members.email <> input.email
-      JOIN users ON users.email IN (members.email, input.email)
-    ), ended_sessions AS (
-      DELETE FROM sessions WHERE user_id IN (SELECT id FROM affected_users)
-    )
-    UPDATE wealth_consents SET revoked_at = ${context.clock.now()}
-    WHERE revoked_at IS NULL AND user_id IN (SELECT id FROM affected_users)`.execute(transaction);
+  const { rows: emailChanges } = await sql<EmailChange>`
+    SELECT members.member_id, members.email AS old_email, input.email AS new_email FROM ${input}
+    JOIN members ON members.member_id = input."memberId" AND members.email <> input.email`.execute(transaction);
+  const mergeWarnings = await moveAccounts(context, transaction, emailChanges);
 
   await sql`
     INSERT INTO members (member_id, email, name, display_name, phone, holder_services_enabled)
@@ -60,5 +54,5 @@ export async function writeMembers(
       email = excluded.email, name = excluded.name, display_name = excluded.display_name, phone = excluded.phone,
       holder_services_enabled = excluded.holder_services_enabled`.execute(transaction);
 
-  return outcome;
+  return { ...outcome, warnings: [...outcome.warnings, ...mergeWarnings] };
 }

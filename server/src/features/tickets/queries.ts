@@ -30,17 +30,19 @@ function toTicket(row: Selectable<Tickets>, language: Language): Ticket {
   };
 }
 
-/** Lists the user's tickets of `types`, newest first. */
+/** Lists the user's tickets of `types`, newest first, without any that were made as another member. */
 export async function listTickets(
   db: Database,
   userId: string,
   types: readonly Ticket['type'][],
   language: Language,
 ): Promise<Ticket[]> {
+  const { memberId } = await getUser(db, userId);
   const rows = await db
     .selectFrom('tickets')
     .selectAll()
     .where('userId', '=', userId)
+    .where(sql<boolean>`(member_id IS NULL OR member_id = ${memberId})`)
     .where('type', 'in', types)
     .orderBy('id', 'desc')
     .execute();
