@@ -14,6 +14,12 @@ CREATE TABLE deleted_members (
   member_id_hash text PRIMARY KEY
 );
 
+-- The key of those hashes, generated on first use. A setting could be rotated, which would readmit every deleted member.
+CREATE TABLE deleted_member_key (
+  is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+  key text NOT NULL
+);
+
 CREATE TYPE user_language AS ENUM ('th', 'en');
 
 CREATE TABLE users (

@@ -9,7 +9,7 @@ import { deleteHourlyCounts } from '../../http/hourlyLimit';
 import { deletionRequestMail } from '../../locales/account';
 import { enqueueMail } from '../../mail/mailQueue';
 import { deleteRegistrations } from '../events/registrations';
-import { hashMemberId } from '../members/memberRecords';
+import { createMemberIdHasher } from '../members/memberRecords';
 
 export function requestDeletion({ db, clock }: ServerContext, userId: string): Promise<void> {
   return db.transaction().execute(async (transaction) => {
@@ -59,16 +59,20 @@ export async function deleteUserData(context: ServerContext, transaction: Databa
     .returning('memberId')
     .executeTakeFirst();
   if (member) {
-    const memberIdHash = hashMemberId(context.config, member.memberId);
-    await transaction.insertInto('deletedMembers').values({ memberIdHash }).execute();
+    const hashMemberId = await createMemberIdHasher(transaction);
+    await transaction
+      .insertInto('deletedMembers')
+      .values({ memberIdHash: hashMemberId(member.memberId) })
+      .execute();
   }
 }
 
 /** Lets imports accept `memberId` again, for a deleted member who returns. */
-export async function readmitMember({ config }: ServerContext, transaction: Database, memberId: string): Promise<void> {
+export async function readmitMember(transaction: Database, memberId: string): Promise<void> {
+  const hashMemberId = await createMemberIdHasher(transaction);
   const { numDeletedRows } = await transaction
     .deleteFrom('deletedMembers')
-    .where('memberIdHash', '=', hashMemberId(config, memberId))
+    .where('memberIdHash', '=', hashMemberId(memberId))
     .executeTakeFirst();
   if (numDeletedRows === 0n) throw createNotFoundError();
 }

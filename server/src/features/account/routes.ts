@@ -57,7 +57,7 @@ function registerOfficeRoutes(office: RouteScope, context: ServerContext): void 
   });
   office.delete('/deleted-members/:id', { schema: { params: IdParamsSchema } }, async ({ params }, reply) => {
     await executeOfficeWrite(context, { kind: 'members', operation: 'readmit', recordCount: 1 }, (transaction) =>
-      readmitMember(context, transaction, params.id),
+      readmitMember(transaction, params.id),
     );
     return reply.code(204).send();
   });

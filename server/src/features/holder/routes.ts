@@ -52,13 +52,13 @@ export function createHolderFeature(context: ServerContext): Feature {
       registerOfficeKind(office, context, {
         kind: 'payments',
         recordSchema: PaymentRecordSchema,
-        write: (transaction, records) => writePayments(context, transaction, records),
+        write: writePayments,
         withdraw: withdrawPayment,
       });
       registerOfficeKind(office, context, {
         kind: 'holder-registrations',
         recordSchema: HolderRegistrationRecordSchema,
-        write: (transaction, records) => writeHolderRegistrations(context, transaction, records),
+        write: writeHolderRegistrations,
       });
     },
   };

@@ -1,6 +1,5 @@
 import type { HolderRegistrationRecord, PaymentRecord } from '@tonkla/domain/schemas/holder';
 
-import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { upsertRows } from '../../db/recordset';
 import { createInvalidInputError } from '../../http/apiError';
@@ -9,11 +8,10 @@ import type { WriteOutcome } from '../office/officeKind';
 import { assertUniqueRecords, type Indexed } from '../office/recordErrors';
 
 export async function writePayments(
-  context: ServerContext,
   transaction: Database,
   allRecords: Indexed<PaymentRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(context, transaction, allRecords);
+  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
   const payments = records.map((record) => {
     const source = record.source ?? '';
     const id = record.id ?? [record.memberId, source, record.symbol, record.type, record.payDate].join(':');
@@ -41,11 +39,10 @@ export async function withdrawPayment(transaction: Database, id: string): Promis
 }
 
 export async function writeHolderRegistrations(
-  context: ServerContext,
   transaction: Database,
   allRecords: Indexed<HolderRegistrationRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(context, transaction, allRecords);
+  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
   const registrations = records.map((record) => ({ ...record, id: record.id ?? record.symbol }));
   assertUniqueRecords(registrations, ({ memberId }) => [memberId]);
   await upsertRows(transaction, 'holderRegistrations', registrations, {

@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
 
-import type { Config } from '../../config';
-import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { computeKeyedHash } from '../../secrets';
+import { computeKeyedHash, generateToken } from '../../secrets';
 import type { FilteredRecords } from '../office/officeKind';
 import { assertRecordsValid, type Indexed } from '../office/recordErrors';
 
 type MemberKeyedRecord = Indexed<{ memberId: string }>;
 
-export function hashMemberId(config: Config, memberId: string): string {
-  return computeKeyedHash(config.SESSION_SECRET, 'deleted-member', memberId);
+/** Resolves to the function that computes the hashes in `deleted_members`. */
+export async function createMemberIdHasher(transaction: Database): Promise<(memberId: string) => string> {
+  await transaction
+    .insertInto('deletedMemberKey')
+    .values({ key: generateToken() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { key } = await transaction.selectFrom('deletedMemberKey').select('key').executeTakeFirstOrThrow();
+  return (memberId) => computeKeyedHash(key, 'deleted-member', memberId);
 }
 
 function getUniqueMemberIds(records: MemberKeyedRecord[]): string[] {
@@ -19,11 +24,11 @@ function getUniqueMemberIds(records: MemberKeyedRecord[]): string[] {
 
 /** Skips and counts the records of members whose data was deleted on request. */
 export async function excludeDeletedMembers<OfficeRecord extends MemberKeyedRecord>(
-  { config }: ServerContext,
   transaction: Database,
   allRecords: OfficeRecord[],
 ): Promise<FilteredRecords<OfficeRecord>> {
-  const memberIdsByHash = new Map(getUniqueMemberIds(allRecords).map((id) => [hashMemberId(config, id), id]));
+  const hashMemberId = await createMemberIdHasher(transaction);
+  const memberIdsByHash = new Map(getUniqueMemberIds(allRecords).map((id) => [hashMemberId(id), id]));
   const deletedRows = await transaction
     .selectFrom('deletedMembers')
     .select('memberIdHash')
@@ -39,11 +44,10 @@ export async function excludeDeletedMembers<OfficeRecord extends MemberKeyedReco
 
 /** Skips the records of deleted members, and refuses the request if any other `memberId` is unknown. */
 export async function resolveMemberRecords<OfficeRecord extends MemberKeyedRecord>(
-  context: ServerContext,
   transaction: Database,
   allRecords: OfficeRecord[],
 ): Promise<FilteredRecords<OfficeRecord>> {
-  const { records, outcome } = await excludeDeletedMembers(context, transaction, allRecords);
+  const { records, outcome } = await excludeDeletedMembers(transaction, allRecords);
   const knownRows = await transaction
     .selectFrom('members')
     .select('memberId')

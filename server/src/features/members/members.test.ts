@@ -1,5 +1,5 @@
 import { MAX_WATCHLIST_SIZE } from '@tonkla/domain/schemas/watchlist';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createSecurities } from '../../../test/marketRecords';
 import { populateMember } from '../../../test/populateMember';
@@ -166,4 +166,15 @@ describe('when the new address already has an account', () => {
     await existingAccount.post('/me/deletion-request');
     expect((await mergeAccounts()).user.deletionRequestedAt).not.toBeNull();
   });
+});
+
+test('a deleted member stays deleted after SESSION_SECRET is rotated', async () => {
+  const member = await server.signInMember();
+  await member.post('/me/deletion-request');
+  await server.office.post(`/office/deletions/${member.user.id}`);
+
+  const { SESSION_SECRET } = server.config;
+  onTestFinished(() => Object.assign(server.config, { SESSION_SECRET }));
+  server.config.SESSION_SECRET = `rotated-${SESSION_SECRET}`;
+  expect(await changeEmail(member, member.user.email)).toMatchObject({ acceptedCount: 0, skippedCount: 1 });
 });

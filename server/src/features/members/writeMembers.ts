@@ -14,7 +14,7 @@ export async function writeMembers(
   transaction: Database,
   allRecords: Indexed<MemberRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await excludeDeletedMembers(context, transaction, allRecords);
+  const { records, outcome } = await excludeDeletedMembers(transaction, allRecords);
   const uniqueById = deduplicateRecords(records, 'memberId', (record) => record.memberId);
   const members = deduplicateRecords(uniqueById, 'email', (record) => record.email);
   const input = createRecordset(members, {

@@ -37,7 +37,7 @@ export async function writeHoldings(
   transaction: Database,
   allRecords: Indexed<HoldingRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(context, transaction, allRecords);
+  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
   const snapshots = createRecordset(collectSnapshots(records, context.clock.now()), {
     index: 'integer',
     memberId: 'text',
