@@ -33,29 +33,29 @@ CREATE INDEX ON registrations (event_id, state, sequence_number);
 CREATE INDEX ON registrations (user_id);
 
 CREATE TABLE holder_registrations (
+  id text PRIMARY KEY,
   member_id text NOT NULL REFERENCES members ON DELETE CASCADE,
-  id text NOT NULL,
   symbol text NOT NULL,
   units numeric NOT NULL,
   holder_number text,
-  registered_on date,
-  PRIMARY KEY (member_id, id)
+  registered_on date
 );
+CREATE INDEX ON holder_registrations (member_id);
 
 CREATE TYPE payment_type AS ENUM ('dividend', 'interest');
 
 CREATE TABLE benefit_payments (
+  id text PRIMARY KEY,
   member_id text NOT NULL REFERENCES members ON DELETE CASCADE,
-  id text NOT NULL,
   source text NOT NULL,
   symbol text NOT NULL,
   type payment_type NOT NULL,
   pay_date date NOT NULL,
   gross numeric NOT NULL,
   tax_withheld numeric NOT NULL,
-  corporate_tax_rate numeric,
-  PRIMARY KEY (member_id, source, id)
+  corporate_tax_rate numeric
 );
+CREATE INDEX ON benefit_payments (member_id);
 
 CREATE TYPE ticket_type AS ENUM ('support', 'addressChange', 'bankAccount', 'paymentReissue');
 CREATE TYPE ticket_status AS ENUM ('open', 'inProgress', 'completed', 'rejected');

@@ -48,11 +48,34 @@ describe('payments', () => {
     expect((await putPayment(overrides)).status).toBe(422);
   });
 
+  test('a payment corrected to another source is not doubled', async () => {
+    await putPayment({ id: 'P8', source: 'Broker' });
+    await putPayment({ id: 'P8', source: 'Depository' });
+    expect(await getPayments()).toMatchObject([{ source: 'Depository' }]);
+  });
+
+  test('a payment corrected to another member moves, with a warning', async () => {
+    await putPayment({ id: 'P9' });
+    const { body } = await putPayment({ id: 'P9', memberId: (await server.signInMember()).user.memberId });
+    expect(await getPayments()).toEqual([]);
+    expect(body.warnings).toEqual([expect.stringContaining('P9')]);
+  });
+
   test('a payment can be withdrawn by its id', async () => {
     await putPayment();
     await server.office.delete(`/office/payments/${encodeURIComponent((await getPayments())[0].id)}`);
     expect(await getPayments()).toEqual([]);
   });
+});
+
+test.each([
+  ['R1', 0],
+  [undefined, 1],
+])('a registration with the id %s, sent again for another member, leaves the first %s', async (id, expectedCount) => {
+  for (const { user } of [member, await server.signInMember()]) {
+    await server.putRecords('holder-registrations', [{ id, memberId: user.memberId, symbol: 'AAA', units: 100 }]);
+  }
+  expect((await member.get('/me/holder/registrations')).body).toHaveLength(expectedCount);
 });
 
 test.each(['/me/holder/registrations', '/me/holder/payments', '/me/holder/requests', '/me/income'])(

@@ -65,7 +65,7 @@ export function deduplicateById<OfficeRecord extends { id: string }>(
  */
 export function assertUniqueRecords<OfficeRecord extends { id: string }>(
   records: Indexed<OfficeRecord>[],
-  getScope: (record: OfficeRecord) => string[],
+  getScope: (record: OfficeRecord) => string[] = () => [],
 ): void {
   const seenKeys = new Set<string>();
   const issues: RecordIssue[] = [];
