@@ -22,7 +22,7 @@ describe('income entries', () => {
     buildIncomeEntries({
       actions,
       payments,
-      holdings: [600, 400].map((units) => ({ symbol: 'AAA', units })),
+      holdings: [600, 400].map((units) => ({ symbol: 'AAA', units, asOf: '2027-03-10T17:00:00+07:00' })),
       calendar: { sessions: DEFAULT_TRADING_SESSIONS, holidays: [] },
       today: '2027-03-19',
     });
@@ -44,6 +44,32 @@ describe('income entries', () => {
       false,
       true,
     ]);
+  });
+
+  test.each([
+    ['after the holdings and before the ex-date', '2027-03-12', '2027-03-15', 8000],
+    ['after the ex-date and before the holdings', '2027-03-05', MONDAY, 80],
+    ['after both', '2027-03-17', '2027-03-15', 800],
+    ['before both', '2027-02-01', MONDAY, 800],
+  ])('the estimate follows a split of 1 into 10 %s', (_description, splitDate, exDate, gross) => {
+    const split = { symbol: 'AAA', type: 'other', exDate: splitDate, splitFactor: 10 };
+    expect(buildEntries([split, createDividend(exDate, '2027-03-30')])).toMatchObject([{ gross }]);
+  });
+
+  test.each([
+    ['2027-03-05', 1],
+    ['2027-03-04', 0],
+  ])('on 19 March, a dividend due on %s and not imported leaves %s estimates', (paymentDate, expectedCount) => {
+    expect(buildEntries([createDividend(MONDAY, paymentDate)])).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['2027-03-07', 'without a payment date', 3000],
+    ['2027-03-29', 'announced for 28 March', 1000],
+  ])('a payment on %s settles the dividend %s', (payDate, _description, remainingGross) => {
+    const dividends = [createDividend('2027-02-05', null, 1), createDividend('2027-03-05', '2027-03-28', 3)];
+    const estimates = buildEntries(dividends, [createPayment(payDate)]).filter((entry) => entry.isEstimate);
+    expect(estimates).toMatchObject([{ gross: remainingGross }]);
   });
 
   test('a past dividend that the member did not receive is not estimated', () => {
