@@ -85,6 +85,19 @@ describe('100 shares bought at 480 before a split of 1 into 10', () => {
   });
 });
 
+test.each([
+  [100, 0.001, [], 1_000_000],
+  [1500, 0.001, [[1, 1000]], 999_000],
+  [300, 0.333333, [[100, 300]], 999_700],
+])('%s shares at 1.00 split by %s leave the quantity and cost %j, and cash %s', (qty, splitFactor, held, cash) => {
+  const ledger = calculateLedger([createOrder('buy', qty, 1)], {
+    splits: [{ symbol: 'AAA', exDate: '2027-01-07', splitFactor }],
+    quotes: [{ symbol: 'AAA', asOf: '2027-01-07T11:00:00+07:00' }],
+  });
+  expect(ledger.positions.map(({ quantity, cost }) => [quantity, cost].map(Number))).toEqual(held);
+  expect([ledger.cash, ledger.realizedProfit].map(Number)).toEqual([cash, 0]);
+});
+
 test('no sequence of orders makes or loses money by rounding', () => {
   const orderRequest = fc.record({
     side: fc.constantFrom('buy', 'sell'),
