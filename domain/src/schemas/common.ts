@@ -11,8 +11,22 @@ export const MAX_SYMBOLS_PER_REQUEST = 100;
 const GREGORIAN_YEAR_PATTERN = /^(19|20|21)\d\d-/;
 const GREGORIAN_YEAR_MESSAGE = 'Expected a Gregorian year from 1900 to 2199';
 
+/** Responses give instants in Bangkok time, so the year must be in range there too. */
+const MIN_INSTANT_MS = Date.parse('1900-01-01T00:00:00+07:00');
+const MAX_INSTANT_MS = Date.parse('2199-12-31T23:59:59.999+07:00');
+
+/** The precision and the offsets that PostgreSQL parses. */
+const INSTANT_SUFFIX_PATTERN = /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/;
+
 export const LanguageSchema = z.enum(LANGUAGES);
-export const InstantSchema = z.iso.datetime({ offset: true }).regex(GREGORIAN_YEAR_PATTERN, GREGORIAN_YEAR_MESSAGE);
+export const InstantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .regex(GREGORIAN_YEAR_PATTERN, { error: GREGORIAN_YEAR_MESSAGE, abort: true })
+  .regex(INSTANT_SUFFIX_PATTERN, 'Expected an offset within ±15:59 and at most 9 decimal places')
+  .refine(
+    (text) => Date.parse(text) >= MIN_INSTANT_MS && Date.parse(text) <= MAX_INSTANT_MS,
+    `${GREGORIAN_YEAR_MESSAGE} in Bangkok time`,
+  );
 export const CalendarDateSchema = z.iso.date().regex(GREGORIAN_YEAR_PATTERN, GREGORIAN_YEAR_MESSAGE);
 export const EmailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 

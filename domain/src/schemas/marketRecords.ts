@@ -26,11 +26,13 @@ export const SecurityRecordSchema = z.object({
 });
 export type SecurityRecord = z.infer<typeof SecurityRecordSchema>;
 
+const MAX_PRICE_FIGURE = 1e7;
+
 const TradingFiguresSchema = z
   .object({
     symbol: SymbolSchema,
-    high: z.number().nonnegative().nullish(),
-    low: z.number().nonnegative().nullish(),
+    high: z.number().nonnegative().max(MAX_PRICE_FIGURE).nullish(),
+    low: z.number().nonnegative().max(MAX_PRICE_FIGURE).nullish(),
     volume: z.int().nonnegative(),
     value: AmountSchema.nullish(),
   })
@@ -41,7 +43,7 @@ export type PriceBarRecord = z.infer<typeof PriceBarRecordSchema>;
 
 export const QuoteRecordSchema = TradingFiguresSchema.safeExtend({
   last: PriceSchema,
-  change: z.number().nullish(),
+  change: z.number().min(-MAX_PRICE_FIGURE).max(MAX_PRICE_FIGURE).nullish(),
   asOf: InstantSchema,
 });
 export type QuoteRecord = z.infer<typeof QuoteRecordSchema>;

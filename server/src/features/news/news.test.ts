@@ -114,3 +114,19 @@ describe('notifying', () => {
     expect(await getInbox(member)).toEqual([]);
   });
 });
+
+describe.each([
+  '2199-12-31T23:59:59Z',
+  '1900-01-01T00:00:00+14:00',
+  '2026-08-12T11:00:00+17:00',
+  '2026-08-12T11:00:00.0000000001Z',
+])('the instant %s', (instant) => {
+  test('is refused in a record', async () => {
+    expect((await server.office.put('/office/news', [createNews({ publishedAt: instant })])).status).toBe(422);
+  });
+
+  test('is refused in a cursor', async () => {
+    const cursor = Buffer.from(`${instant} n1`).toString('base64url');
+    expect((await server.visitor.get(`/news?cursor=${cursor}`)).status).toBe(422);
+  });
+});
