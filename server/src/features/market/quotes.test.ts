@@ -157,3 +157,36 @@ test("the 1D history holds the last quote of each of the latest day's minutes", 
     { at: '2026-08-12T10:01:00+07:00', close: 12, volume: 400 },
   ]);
 });
+
+describe('import results', () => {
+  test.each([
+    ['16:39:59', 422],
+    ['16:40:00', 200],
+  ])("today's bar at %s is answered with %s", async (time, expectedStatus) => {
+    server.clock.setTime(`${FRIDAY}T${time}+07:00`);
+    expect((await server.office.put('/office/prices', [createBar('AAA', FRIDAY, 50)])).status).toBe(expectedStatus);
+  });
+
+  const createFridayQuote = (time) => createQuote('AAA', 50, 0, { asOf: `${FRIDAY}T${time}:00+07:00` });
+  const SKIPPED = {
+    acceptedCount: 0,
+    skippedCount: 1,
+    warnings: expect.arrayContaining([expect.stringContaining('older')]),
+  };
+
+  test('a quote older than the stored one is skipped', async () => {
+    await putQuotes(createFridayQuote('11:00'));
+    expect(await putQuotes(createFridayQuote('10:59'))).toEqual(SKIPPED);
+  });
+
+  test('a bar older than the stored quote is skipped', async () => {
+    await putQuotes(createFridayQuote('16:41'));
+    expect(await putBars(createBar('AAA', FRIDAY, 51))).toEqual(SKIPPED);
+  });
+
+  test('a batch of quotes sent again is accepted', async () => {
+    const quotes = ['10:59', '11:00'].map(createFridayQuote);
+    await putQuotes(...quotes);
+    expect(await putQuotes(...quotes)).toEqual({ acceptedCount: 2, skippedCount: 0, warnings: [] });
+  });
+});

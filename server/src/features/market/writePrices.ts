@@ -1,4 +1,5 @@
-import { getBangkokDate } from '@tonkla/domain/bangkokTime';
+import { getBangkokDate, toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import { groupBy } from '@tonkla/domain/groupBy';
 import { INDEX_SYMBOLS } from '@tonkla/domain/schemas/market';
 import type { PriceBarRecord, QuoteRecord } from '@tonkla/domain/schemas/marketRecords';
 import { getClosingInstant } from '@tonkla/domain/tradingCalendar';
@@ -19,14 +20,20 @@ import { triggerPriceAlerts } from '../priceAlerts/triggerPriceAlerts';
 /** A quote further in the future would block every correct quote until its time. */
 const MAX_CLOCK_SKEW_MINUTES = 5;
 
-type DailyPrice = Indexed<PriceBarRecord & Partial<Pick<QuoteRecord, 'change' | 'asOf'>>>;
+type DailyPrice = Indexed<PriceBarRecord & Pick<QuoteRecord, 'change' | 'asOf'>>;
+type PriceKey = Pick<DailyPrice, 'symbol' | 'date'>;
 
+function formatPriceKey({ symbol, date }: PriceKey): string {
+  return `${symbol} ${date}`;
+}
+
+/** Resolves to the number of `prices` that were ignored because their day has a newer price. */
 async function storePrices(
   context: ServerContext,
   transaction: Database,
   prices: DailyPrice[],
   source: 'bars' | 'feed',
-): Promise<void> {
+): Promise<number> {
   const revision = await beginMarketRevision(transaction, source === 'feed' ? 'changedQuotes' : 'all');
   const input = createRecordset(prices, {
     index: 'integer',
@@ -40,7 +47,7 @@ async function storePrices(
     volume: 'bigint',
     value: 'numeric',
   });
-  await sql`
+  const { rows: writtenRows } = await sql<PriceKey>`
     WITH written AS (
       INSERT INTO daily_prices AS stored (symbol, date, as_of, is_live, close, change, high, low, volume, value)
       SELECT DISTINCT ON (symbol, date)
@@ -54,10 +61,24 @@ async function storePrices(
     ), counted AS (
       INSERT INTO price_dates AS stored SELECT date, count(*) FROM written WHERE is_inserted GROUP BY date
       ON CONFLICT (date) DO UPDATE SET symbol_count = stored.symbol_count + excluded.symbol_count
+    ), revised AS (
+      INSERT INTO quote_revisions SELECT DISTINCT symbol, ${revision}::bigint FROM written
+      ON CONFLICT (symbol) DO UPDATE SET revision = excluded.revision
     )
-    INSERT INTO quote_revisions SELECT DISTINCT symbol, ${revision}::bigint FROM written
-    ON CONFLICT (symbol) DO UPDATE SET revision = excluded.revision`.execute(transaction);
-  await triggerPriceAlerts(context, transaction, [...new Set(prices.map((price) => price.symbol))]);
+    SELECT symbol, date FROM written`.execute(transaction);
+
+  const writtenKeys = new Set(writtenRows.map(formatPriceKey));
+  const acceptedPrices = prices.filter((price) => writtenKeys.has(formatPriceKey(price)));
+  await triggerPriceAlerts(context, transaction, [...new Set(acceptedPrices.map((price) => price.symbol))]);
+  return prices.length - acceptedPrices.length;
+}
+
+function addOutdatedCount(outcome: WriteOutcome, outdatedCount: number): WriteOutcome {
+  if (outdatedCount === 0) return outcome;
+  return {
+    skippedCount: outcome.skippedCount + outdatedCount,
+    warnings: [...outcome.warnings, `Records older than the stored price of their day skipped: ${outdatedCount}`],
+  };
 }
 
 /** Keeps the latest quote of each minute. */
@@ -84,14 +105,26 @@ export async function writePriceBars(
   allRecords: Indexed<PriceBarRecord>[],
 ): Promise<WriteOutcome> {
   const { records, outcome } = await excludeUnknownSymbols(transaction, allRecords, Object.values(INDEX_SYMBOLS));
-  assertNoFutureDates(records, context.clock.now());
+  const now = context.clock.now();
+  assertNoFutureDates(records, now);
 
   const calendar = await loadTradingCalendar(transaction);
   const dates = [...new Set(records.map((bar) => bar.date))].sort();
-  const closingTimes = new Map(dates.map((date) => [date, getClosingInstant(calendar, date).toISOString()]));
-  const bars = deduplicateRecords(records, 'symbol and date', (bar) => `${bar.symbol} ${bar.date}`);
-  const prices = bars.map((bar) => ({ ...bar, asOf: closingTimes.get(bar.date) }));
-  await storePrices(context, transaction, prices, 'bars');
+  const bars = deduplicateRecords(records, 'symbol and date', formatPriceKey);
+  const prices = [...groupBy(bars, (bar) => bar.date)].flatMap(([date, barsOfDay]) => {
+    const asOf = toBangkokIsoString(getClosingInstant(calendar, date));
+    return barsOfDay.map((bar) => ({ ...bar, asOf }));
+  });
+  // A bar counts as of its day's close, so an early one would block that day's live quotes.
+  assertRecordsValid(
+    prices
+      .filter((bar) => new Date(bar.asOf) > now)
+      .map(({ index, asOf }) => ({
+        index,
+        message: `date: The market closes at ${asOf}; import this day's bars after that, or send quotes`,
+      })),
+  );
+  const outdatedCount = await storePrices(context, transaction, prices, 'bars');
 
   const latestDate = dates.at(-1);
   const missingDay =
@@ -101,7 +134,7 @@ export async function writePriceBars(
       `The previous trading day (${missingDay}) is missing, so ${latestDate} has no change until it is imported as prices or as a holiday`,
     );
   }
-  return outcome;
+  return addOutdatedCount(outcome, outdatedCount);
 }
 
 export async function writeQuotes(
@@ -118,7 +151,7 @@ export async function writeQuotes(
   );
 
   const prices = records.map((quote) => ({ ...quote, date: getBangkokDate(quote.asOf), close: quote.last }));
-  await storePrices(context, transaction, prices, 'feed');
+  const outdatedCount = await storePrices(context, transaction, prices, 'feed');
   await upsertIntradayPrices(transaction, records);
-  return outcome;
+  return addOutdatedCount(outcome, outdatedCount);
 }
