@@ -6,8 +6,8 @@ CREATE TABLE price_alerts (
   symbol text NOT NULL REFERENCES securities,
   direction price_alert_direction NOT NULL,
   price numeric NOT NULL,
-  -- The day of the quote that the member saw. Splits after it adjust `price` on reading.
-  price_date date NOT NULL,
+  -- The time of the quote that the member saw. Older prices are ignored, and later splits adjust `price` on reading.
+  quote_as_of timestamptz NOT NULL,
   created_at timestamptz NOT NULL,
   triggered_at timestamptz
 );

@@ -69,7 +69,7 @@ async function storePrices(
 
   const writtenKeys = new Set(writtenRows.map(formatPriceKey));
   const acceptedPrices = prices.filter((price) => writtenKeys.has(formatPriceKey(price)));
-  await triggerPriceAlerts(context, transaction, [...new Set(acceptedPrices.map((price) => price.symbol))]);
+  await triggerPriceAlerts(context, transaction, acceptedPrices);
   return prices.length - acceptedPrices.length;
 }
 

@@ -43,6 +43,35 @@ test('importing older prices does not fire an alert', async () => {
   expect(await getInbox(member)).toEqual([]);
 });
 
+test('an old bar does not fire an alert on a security that had no price', async () => {
+  symbol = 'UNPRICED';
+  await server.putRecords('securities', createSecurities(symbol));
+  await createAlert('below', 450);
+  await server.putRecords('prices', [createBar(symbol, '2020-01-06', 100)]);
+  expect(await getInbox(member)).toEqual([]);
+});
+
+describe('a batch of quotes that crosses the target and returns', () => {
+  const publishBatch = () =>
+    server.putRecords('quotes', [
+      createQuote(symbol, 530, 0, { asOf: '2026-08-12T10:59:00+07:00' }),
+      createQuote(symbol, 510, 0),
+    ]);
+
+  test('fires an alert', async () => {
+    await createAlert('above', 520);
+    await publishBatch();
+    expect(await getInbox(member)).toMatchObject([{ body: expect.stringContaining('530.00') }]);
+  });
+
+  test('does not fire a later alert when it is sent again', async () => {
+    await publishBatch();
+    await createAlert('above', 520);
+    await publishBatch();
+    expect(await getInbox(member)).toEqual([]);
+  });
+});
+
 describe('after a split of 1 into 10', () => {
   beforeEach(async () => {
     await createAlert('below', 450);

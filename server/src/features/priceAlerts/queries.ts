@@ -18,7 +18,7 @@ function toPriceAlert(row: Selectable<PriceAlerts>, market: MarketState): PriceA
     id: row.id,
     symbol: row.symbol,
     direction: row.direction,
-    price: adjustPriceForSplits(row.price, splits, row.priceDate, quoteDate).toNumber(),
+    price: adjustPriceForSplits(row.price, splits, getBangkokDate(row.quoteAsOf), quoteDate).toNumber(),
     createdAt: toBangkokIsoString(row.createdAt),
     triggeredAt: row.triggeredAt && toBangkokIsoString(row.triggeredAt),
   };
@@ -58,10 +58,10 @@ export async function createPriceAlert(
     }
 
     const createdAt = clock.now();
-    const priceDate = getBangkokDate(market.findQuote(symbol)?.asOf ?? createdAt);
+    const quoteAsOf = market.findQuote(symbol)?.asOf ?? createdAt;
     const row = await transaction
       .insertInto('priceAlerts')
-      .values({ userId, symbol, direction, price, priceDate, createdAt })
+      .values({ userId, symbol, direction, price, quoteAsOf, createdAt })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toPriceAlert(row, market);
