@@ -77,13 +77,13 @@ CREATE TABLE tickets (
 CREATE INDEX ON tickets (user_id);
 CREATE INDEX ON tickets (status, id);
 
--- Only the latest rate of each pair.
+-- Earlier dates are kept, because a cross rate needs both of its rates from one date.
 CREATE TABLE fx_rates (
   base text NOT NULL,
   quote text NOT NULL,
   rate numeric NOT NULL,
   date date NOT NULL,
-  PRIMARY KEY (base, quote)
+  PRIMARY KEY (date, base, quote)
 );
 
 CREATE TYPE directory_kind AS ENUM ('partnerApp', 'channel', 'wifi');

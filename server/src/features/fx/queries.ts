@@ -1,24 +1,43 @@
-import type { FxRate } from '@tonkla/domain/schemas/fx';
+import type { CurrencyPair, FxRate } from '@tonkla/domain/schemas/fx';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/connection';
-import { createRecordset } from '../../db/recordset';
+import { upsertRows } from '../../db/recordset';
 import { assertNoFutureDates, deduplicateRecords, type Indexed } from '../office/recordErrors';
 
-export async function listFxRates(db: Database): Promise<FxRate[]> {
-  const rows = await db.selectFrom('fxRates').selectAll().orderBy('base').orderBy('quote').execute();
+export async function listCurrencies(db: Database): Promise<string[]> {
+  const pairs = await db.selectFrom('fxRates').select(['base', 'quote']).distinct().execute();
+  return [...new Set(pairs.flatMap(({ base, quote }) => [base, quote]))].sort();
+}
+
+/** Lists the rates of the latest date that links `base` and `quote`, directly or through a third currency. */
+export async function listLatestRates(db: Database, { base, quote }: CurrencyPair): Promise<FxRate[]> {
+  const latestDate = sql<string>`(
+    SELECT first_leg.date FROM fx_rates first_leg
+    CROSS JOIN LATERAL (
+      SELECT FROM fx_rates WHERE date = first_leg.date AND ${quote} IN (base, quote)
+        AND ARRAY[base, quote] && ARRAY[first_leg.base, first_leg.quote]
+      LIMIT 1
+    ) second_leg
+    WHERE ${base} IN (first_leg.base, first_leg.quote)
+    ORDER BY first_leg.date DESC LIMIT 1
+  )`;
+  const rows = await db
+    .selectFrom('fxRates')
+    .selectAll()
+    .where('date', '=', latestDate)
+    .orderBy('base')
+    .orderBy('quote')
+    .execute();
   return rows.map((row) => ({ ...row, rate: Number(row.rate) }));
 }
 
-/** Keeps the latest rate of each pair. A rate of the same date is a correction. */
+/** A rate with the pair and date of a stored one is a correction. */
 export async function writeFxRates(transaction: Database, records: Indexed<FxRate>[], now: Date): Promise<void> {
   assertNoFutureDates(records, now);
   const rates = deduplicateRecords(records, 'pair and date', ({ base, quote, date }) => `${base}/${quote} ${date}`);
-  await sql`
-    INSERT INTO fx_rates AS stored (base, quote, rate, date)
-    SELECT DISTINCT ON (base, quote) *
-    FROM ${createRecordset(rates, { base: 'text', quote: 'text', rate: 'numeric', date: 'date' })}
-    ORDER BY base, quote, date DESC
-    ON CONFLICT (base, quote) DO UPDATE SET rate = excluded.rate, date = excluded.date
-    WHERE excluded.date >= stored.date`.execute(transaction);
+  await upsertRows(transaction, 'fxRates', rates, {
+    key: { date: 'date', base: 'text', quote: 'text' },
+    values: { rate: 'numeric' },
+  });
 }

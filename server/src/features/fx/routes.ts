@@ -2,7 +2,7 @@ import { deriveFxRate } from '@tonkla/domain/fx';
 import { CurrencyPairSchema, FxRateRecordSchema, FxRateSchema } from '@tonkla/domain/schemas/fx';
 import { z } from 'zod';
 
-import { listFxRates, writeFxRates } from './queries';
+import { listCurrencies, listLatestRates, writeFxRates } from './queries';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { serviceMessages } from '../../locales/services';
@@ -16,16 +16,15 @@ export function createFxFeature(context: ServerContext): Feature {
         '/fx',
         { schema: { querystring: CurrencyPairSchema, response: { 200: FxRateSchema } } },
         async (request) => {
-          const rate = deriveFxRate(await listFxRates(context.db), request.query);
+          const rate = deriveFxRate(await listLatestRates(context.db, request.query), request.query);
           if (!rate) throw new ApiError(404, 'rate_unavailable', serviceMessages.rateUnavailable);
           return rate;
         },
       );
 
-      app.get('/fx/currencies', { schema: { response: { 200: z.array(z.string()) } } }, async () => {
-        const rates = await listFxRates(context.db);
-        return [...new Set(rates.flatMap((rate) => [rate.base, rate.quote]))].sort();
-      });
+      app.get('/fx/currencies', { schema: { response: { 200: z.array(z.string()) } } }, () =>
+        listCurrencies(context.db),
+      );
     },
     registerOfficeRoutes(office) {
       registerOfficeKind(office, context, {
