@@ -10,7 +10,12 @@ import { deleteById } from '../../db/deleteById';
 import { upsertRows } from '../../db/recordset';
 import { enqueueJob } from '../../jobs/queue';
 import { notificationTitles } from '../../locales/notifications';
-import { announcePublications, applyPublicationCorrections, withdrawPublication } from '../notifications/publications';
+import {
+  announcePublications,
+  applyPublicationCorrections,
+  resetChangedAnnouncements,
+  withdrawPublication,
+} from '../notifications/publications';
 import { deduplicateById, type Indexed } from '../office/recordErrors';
 
 export async function writeContent(
@@ -30,6 +35,7 @@ export async function writeContent(
       searchText: searchTerms.join(' '),
     };
   });
+  await resetChangedAnnouncements(transaction, 'content', rows, { topics: 'text[]', publishedAt: 'timestamptz' });
   await upsertRows(transaction, 'content', rows, {
     key: { id: 'text' },
     values: {

@@ -130,3 +130,42 @@ describe.each([
     expect((await server.visitor.get(`/news?cursor=${cursor}`)).status).toBe(422);
   });
 });
+
+describe('corrections of the audience', () => {
+  const HALT = { kind: 'alert', severity: 'halt' };
+  let follower;
+  const getHeadings = async () => (await getInbox(follower)).map((item) => item.title);
+
+  beforeEach(async () => {
+    await server.putRecords('securities', createSecurities('AAA', 'GGG'));
+    follower = await server.signIn();
+    await follower.post('/me/watchlist', { symbol: 'GGG' });
+  });
+
+  test.each([
+    [{}, { symbols: ['GGG'] }, ['News on your watchlist']],
+    [{}, HALT, ['Trading halt']],
+    [{ symbols: ['GGG'] }, HALT, ['Trading halt']],
+    [HALT, { ...HALT, severity: 'info' }, ['Market alert']],
+    [HALT, {}, []],
+    [{ ...HALT, publishedAt: '2025-08-12T11:00:00+07:00' }, HALT, ['Trading halt']],
+  ])('%j corrected to %j leaves the headings %j', async (original, correction, expected) => {
+    await publishNews(original);
+    await publishNews(correction);
+    expect(await getHeadings()).toEqual(expected);
+  });
+
+  test('a correction after a day notifies nobody', async () => {
+    await publishNews({});
+    await server.setTimeKeepingSessions('2026-08-13T11:01:00+07:00');
+    await publishNews(HALT);
+    expect(await getHeadings()).toEqual([]);
+  });
+
+  test('an identical record does not notify a later follower', async () => {
+    await publishNews({});
+    await follower.post('/me/watchlist', { symbol: 'AAA' });
+    await publishNews({});
+    expect(await getHeadings()).toEqual([]);
+  });
+});

@@ -6,7 +6,11 @@ import type { Database } from '../../db/connection';
 import { upsertRows } from '../../db/recordset';
 import { enqueueJob } from '../../jobs/queue';
 import { notificationTitles } from '../../locales/notifications';
-import { announcePublications, applyPublicationCorrections } from '../notifications/publications';
+import {
+  announcePublications,
+  applyPublicationCorrections,
+  resetChangedAnnouncements,
+} from '../notifications/publications';
 import { deduplicateById, type Indexed } from '../office/recordErrors';
 
 export async function writeNews(
@@ -15,6 +19,12 @@ export async function writeNews(
   records: Indexed<NewsRecord>[],
 ): Promise<void> {
   const rows = deduplicateById(records).map((record) => ({ ...record, symbols: [...new Set(record.symbols)] }));
+  await resetChangedAnnouncements(transaction, 'news', rows, {
+    kind: 'news_kind',
+    severity: 'news_severity',
+    symbols: 'text[]',
+    publishedAt: 'timestamptz(3)',
+  });
   await upsertRows(transaction, 'news', rows, {
     key: { id: 'text' },
     values: {
