@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+
+import type { PushMessage } from '@tonkla/domain/push';
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import { sql } from 'kysely';
@@ -5,7 +8,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { localizeColumn } from '../../db/json';
-import { createRecordset, upsertRows } from '../../db/recordset';
+import { createRecordset } from '../../db/recordset';
 import { enqueueJob } from '../../jobs/queue';
 import type { PushSender } from '../../pushSender';
 
@@ -15,14 +18,33 @@ const FIRST_RETRY_DELAY_SECONDS = 5;
 /** The delay doubles after each failure, so the last attempt comes about a day after the first. */
 const MAX_ATTEMPT_COUNT = 15;
 
-/** Resolves to the number of deliveries attempted. The rows stay locked meanwhile, so no other worker sends them. */
-async function deliverBatch(
-  { clock, logger }: ServerContext,
-  transaction: Database,
-  push: PushSender,
-): Promise<number> {
-  const now = clock.now();
-  const deliveries = await transaction
+const SEND_TIMEOUT_MS = 10_000;
+
+/** Longer than the send timeout, so that a lease expires only if its worker has crashed. */
+const LEASE_SECONDS = 60;
+
+const KEY_COLUMNS = { notificationId: 'bigint', sessionId: 'uuid' };
+
+interface Delivery {
+  notificationId: string;
+  sessionId: string;
+  attemptCount: number;
+  nextAttemptAt: Date;
+  token: string;
+  message: PushMessage;
+}
+
+/** An update, not an upsert: a delivery whose session has ended in the meantime stays deleted. */
+async function rescheduleDeliveries(db: Database, deliveries: Delivery[]): Promise<void> {
+  await sql`
+    UPDATE push_deliveries SET attempt_count = input."attemptCount", next_attempt_at = input."nextAttemptAt"
+    FROM ${createRecordset(deliveries, { ...KEY_COLUMNS, attemptCount: 'integer', nextAttemptAt: 'timestamptz' })}
+    WHERE notification_id = input."notificationId" AND session_id = input."sessionId"`.execute(db);
+}
+
+/** Postpones a batch of due deliveries, which hides it from other workers without holding locks during the send. */
+async function leaseDeliveries(transaction: Database, now: Date): Promise<Delivery[]> {
+  const rows = await transaction
     .selectFrom('pushDeliveries')
     .innerJoin('notifications', 'notifications.id', 'pushDeliveries.notificationId')
     .innerJoin('pushTokens', 'pushTokens.sessionId', 'pushDeliveries.sessionId')
@@ -43,45 +65,59 @@ async function deliverBatch(
     .forUpdate('pushDeliveries')
     .skipLocked()
     .execute();
-  if (deliveries.length === 0) return 0;
+  const deliveries = rows.map(({ title, body, path, language, ...row }) => ({
+    ...row,
+    nextAttemptAt: addSeconds(now, LEASE_SECONDS),
+    message: {
+      id: row.notificationId,
+      title: localizeColumn(title, language),
+      body: localizeColumn(body, language),
+      path,
+    },
+  }));
+  await rescheduleDeliveries(transaction, deliveries);
+  return deliveries;
+}
 
+/** Resolves to whether another batch should follow at once. After a timeout it should not, so other jobs can run. */
+async function deliverBatch({ db, clock, logger }: ServerContext, push: PushSender): Promise<boolean> {
+  const deliveries = await db.transaction().execute((transaction) => leaseDeliveries(transaction, clock.now()));
+  if (deliveries.length === 0) return false;
+
+  const timeoutSignal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+  const timeout = once(timeoutSignal, 'abort').then(() => timeoutSignal.throwIfAborted());
   const results = await Promise.allSettled(
-    deliveries.map(async ({ token, notificationId, title, body, path, language }) =>
-      push.send(token, {
-        id: notificationId,
-        title: localizeColumn(title, language),
-        body: localizeColumn(body, language),
-        path,
-      }),
-    ),
+    deliveries
+      .map(async ({ token, message }) => push.send(token, message))
+      .map((send) => Promise.race([send, timeout])),
   );
-  const retries = deliveries
-    .filter(({ attemptCount }, index) => results[index]?.status === 'rejected' && attemptCount + 1 < MAX_ATTEMPT_COUNT)
-    .map((delivery) => ({
-      ...delivery,
-      attemptCount: delivery.attemptCount + 1,
-      nextAttemptAt: addSeconds(now, FIRST_RETRY_DELAY_SECONDS * 2 ** delivery.attemptCount),
-    }));
+  const needsRetry = ({ attemptCount }: Delivery, index: number): boolean =>
+    results[index]?.status === 'rejected' && attemptCount + 1 < MAX_ATTEMPT_COUNT;
 
-  const key = { notificationId: 'bigint', sessionId: 'uuid' };
+  const finished = deliveries.filter((delivery, index) => !needsRetry(delivery, index));
   await sql`
     DELETE FROM push_deliveries
-    WHERE (notification_id, session_id) IN (SELECT * FROM ${createRecordset(deliveries, key)})`.execute(transaction);
+    WHERE (notification_id, session_id) IN (SELECT * FROM ${createRecordset(finished, KEY_COLUMNS)})`.execute(db);
+
+  const retries = deliveries.filter(needsRetry).map((delivery) => ({
+    ...delivery,
+    attemptCount: delivery.attemptCount + 1,
+    nextAttemptAt: addSeconds(clock.now(), FIRST_RETRY_DELAY_SECONDS * 2 ** delivery.attemptCount),
+  }));
   if (retries.length > 0) {
-    logger.warn({ retryCount: retries.length }, 'The push gateway rejected messages');
-    const values = { attemptCount: 'integer', nextAttemptAt: 'timestamptz' };
-    await upsertRows(transaction, 'pushDeliveries', retries, { key, values });
-    await enqueueJob(transaction, 'deliverPushes', min(retries.map((retry) => retry.nextAttemptAt)));
+    logger.warn({ retryCount: retries.length }, 'The push gateway rejected messages or timed out');
+    await rescheduleDeliveries(db, retries);
+    await enqueueJob(db, 'deliverPushes', min(retries.map((retry) => retry.nextAttemptAt)));
   }
-  return deliveries.length;
+  return deliveries.length === BATCH_SIZE && !timeoutSignal.aborted;
 }
 
 /** Sends every due push. After a crash a batch is sent again under the same ids, by which phones drop the repeats. */
 export async function deliverPushes(context: ServerContext): Promise<void> {
-  const { db, push } = context;
+  const { push } = context;
   if (!push) return;
-  let attemptedCount: number;
+  let shouldContinue: boolean;
   do {
-    attemptedCount = await db.transaction().execute((transaction) => deliverBatch(context, transaction, push));
-  } while (attemptedCount === BATCH_SIZE);
+    shouldContinue = await deliverBatch(context, push);
+  } while (shouldContinue);
 }

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { getInbox, setUpPushRecorder } from '../../../test/pushRecorder';
 import { setUpServerPerTest } from '../../../test/setUpTestServer';
@@ -30,6 +30,39 @@ describe('with a push gateway', () => {
     await publishAlert(server);
     await recoverGateway();
     expect(push.delivered).toEqual([push.attempts[0]]);
+  });
+
+  describe('while a send does not settle', () => {
+    let expireTimeout;
+
+    beforeEach(async () => {
+      const timeout = new AbortController();
+      vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
+      const send = vi.spyOn(push, 'send').mockReturnValueOnce(new Promise(() => {}));
+      const publication = publishAlert(server);
+      await vi.waitFor(() => expect(send).toHaveBeenCalled(), { timeout: 10_000 });
+      vi.restoreAllMocks();
+      expireTimeout = () => {
+        timeout.abort();
+        return publication;
+      };
+      return expireTimeout;
+    });
+
+    test('the member can sign out', async () => {
+      expect((await member.delete('/session')).status).toBe(204);
+    });
+
+    test('no other worker sends it', async () => {
+      await server.runTask('deliverPushes');
+      expect(push.attempts).toEqual([]);
+    });
+
+    test('it is retried after the timeout', async () => {
+      await expireTimeout();
+      await recoverGateway();
+      expect(push.delivered).toHaveLength(1);
+    });
   });
 
   test('a token belongs to the latest sign-in only', async () => {
