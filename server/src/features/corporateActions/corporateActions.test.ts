@@ -41,6 +41,15 @@ describe('ex-date reminders', () => {
     for (const symbol of ['AAA', 'BBB']) await member.post('/me/watchlist', { symbol });
   });
 
+  test('a member who turns reminders on is reminded by the next run', async () => {
+    await putActions({});
+    for (const enabled of [false, true]) {
+      await member.put('/me/notification-prefs', [{ category: 'xdReminder', enabled }]);
+      await server.runTask('sendExDateReminders');
+    }
+    expect(push.delivered).toHaveLength(1);
+  });
+
   const runReminderJob = () => server.runTask('sendExDateReminders');
   const getPushedBodies = () => push.delivered.map((message) => message.body);
 

@@ -24,7 +24,7 @@ async function listDueActions(db: Database, today: CalendarDate): Promise<Corpor
   return actions.filter((action) => getReminderDates(calendar, action.exDate).includes(today));
 }
 
-/** Selects one row per member, with the followed `actions` that they have not been told of today. */
+/** Selects one row per member who has reminders on, with the followed `actions` not yet sent to them today. */
 function selectPendingReminders(actions: CorporateAction[], today: CalendarDate): RawBuilder<unknown> {
   const rows = actions.map((action, index) => ({
     index,
@@ -43,7 +43,8 @@ function selectPendingReminders(actions: CorporateAction[], today: CalendarDate)
     FROM ${createRecordset(rows, { index: 'integer', id: 'text', symbol: 'text', th: 'text', en: 'text', path: 'text' })}
     JOIN watch_items USING (symbol)
     LEFT JOIN sent_ex_date_reminders sent ON sent.user_id = watch_items.user_id AND sent.sent_on = ${today}
-    WHERE sent.user_id IS NULL OR input.id <> ALL(sent.action_ids)
+    LEFT JOIN notification_prefs pref ON pref.user_id = watch_items.user_id AND pref.category = 'xdReminder'
+    WHERE pref.enabled IS NOT false AND (sent.user_id IS NULL OR input.id <> ALL(sent.action_ids))
     GROUP BY watch_items.user_id`;
 }
 
