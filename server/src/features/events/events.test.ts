@@ -165,3 +165,11 @@ test('members with a seat are reminded once on the day before', async () => {
   expect(await getNoticeTitles(seated)).toEqual(['Your event is tomorrow']);
   expect(await getNoticeTitles(firstWaiting)).toEqual([]);
 });
+
+test('a seat added inside the last 24 hours goes to the waitlisted member who asks first', async () => {
+  await server.setTimeKeepingSessions(AFTER_DEADLINE);
+  await putEvent({ capacity: 2 });
+  for (const member of [secondWaiting, secondWaiting, firstWaiting]) await registerMember(member);
+  expect(await getStates()).toEqual(['registered', 'waitlisted', 'registered']);
+  expect((await getEvent()).seatsTaken).toBe(2);
+});

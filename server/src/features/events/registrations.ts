@@ -5,6 +5,7 @@ import type { EventRow } from './queries';
 import { lockEvent, reallocateSeats } from './seats';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
+import type { RegistrationState } from '../../db/schema';
 import { ApiError, createNotFoundError } from '../../http/apiError';
 import { eventMessages } from '../../locales/events';
 
@@ -14,24 +15,26 @@ interface RegistrationAttempt {
   acceptsWaitlist: boolean;
 }
 
-/** Resolves to the state of the registration to create, or to null if the user already has one. Throws a refusal. */
+/** Resolves to the state to give the user's registration, or to null if an existing one stays as it is. Throws a refusal. */
 async function decideRegistration(
   db: Database,
   { userId, eventId, acceptsWaitlist }: RegistrationAttempt,
   now: Date,
 ): Promise<'registered' | 'waitlisted' | null> {
   const { rows } = await sql<
-    Pick<EventRow, 'status' | 'startsAt' | 'capacity' | 'seatsTaken'> & { hasRegistration: boolean }
+    Pick<EventRow, 'status' | 'startsAt' | 'capacity' | 'seatsTaken'> & { currentState: RegistrationState | null }
   >`
-    SELECT status, starts_at, capacity, seats_taken, EXISTS (
-      SELECT FROM registrations WHERE event_id = events.id AND user_id = ${userId} AND state <> 'cancelled'
-    ) AS has_registration
+    SELECT status, starts_at, capacity, seats_taken, (
+      SELECT state FROM registrations WHERE event_id = events.id AND user_id = ${userId} AND state <> 'cancelled'
+    ) AS current_state
     FROM events WHERE id = ${eventId}`.execute(db);
   const [event] = rows;
   if (!event) throw createNotFoundError();
-  if (event.hasRegistration) return null;
 
   const status = getEventStatus(event, now);
+  // Nobody is promoted inside the last 24 hours, so a waitlisted member may claim a free seat like anyone else.
+  if (event.currentState === 'waitlisted' && status === 'open') return 'registered';
+  if (event.currentState) return null;
   if (status === 'cancelled') throw new ApiError(409, 'event_cancelled', eventMessages.eventCancelled);
   if (status === 'closed') throw new ApiError(409, 'event_closed', eventMessages.eventClosed);
   if (status === 'full' && !acceptsWaitlist) throw new ApiError(409, 'event_full', eventMessages.eventFull);
@@ -51,6 +54,9 @@ export async function registerForEvent({ db, clock }: ServerContext, attempt: Re
       await transaction
         .insertInto('registrations')
         .values({ userId, eventId, state, createdAt: clock.now() })
+        .onConflict((conflict) =>
+          conflict.columns(['eventId', 'userId']).where('state', '<>', sql.lit('cancelled')).doUpdateSet({ state }),
+        )
         .execute();
       if (state === 'registered') {
         await transaction
