@@ -3,9 +3,13 @@ import type { Registrant } from '@tonkla/domain/schemas/events';
 
 import { lockEvent } from './seats';
 import type { Database } from '../../db/connection';
+import { createNotFoundError } from '../../http/apiError';
 import { assertNoRecordConflicts } from '../office/recordErrors';
 
 export async function listRegistrants(db: Database, eventId: string): Promise<Registrant[]> {
+  const event = await db.selectFrom('events').select('id').where('id', '=', eventId).executeTakeFirst();
+  if (!event) throw createNotFoundError();
+
   const rows = await db
     .selectFrom('registrations')
     .innerJoin('users', 'users.id', 'registrations.userId')

@@ -173,3 +173,29 @@ test('a seat added inside the last 24 hours goes to the waitlisted member who as
   expect(await getStates()).toEqual(['registered', 'waitlisted', 'registered']);
   expect((await getEvent()).seatsTaken).toBe(2);
 });
+
+describe('a withdrawn event', () => {
+  const withdrawEvent = () => server.office.delete(`/office/events/${eventId}`);
+
+  test('is a 404', async () => {
+    await withdrawEvent();
+    expect((await server.visitor.get(`/events/${eventId}`)).status).toBe(404);
+  });
+
+  test('has notifications that open the list of events', async () => {
+    await withdrawEvent();
+    expect(await getInbox(firstWaiting)).toMatchObject([{ path: '/events' }]);
+  });
+
+  test('keeps its registrants for the back office', async () => {
+    await withdrawEvent();
+    expect((await server.office.get(`/office/events/${eventId}/registrations`)).body).toHaveLength(3);
+  });
+
+  test('that had ended is listed again when it is sent again', async () => {
+    server.clock.setTime('2026-08-21T10:00:00+07:00');
+    await withdrawEvent();
+    await putEvent({ startsAt: '2026-09-20T10:00:00+07:00', endsAt: '2026-09-20T12:00:00+07:00' });
+    expect((await server.visitor.get('/events')).body.map((event) => event.id)).toContain(eventId);
+  });
+});

@@ -8,6 +8,10 @@ import { composeCancellationText, describeEvent, eventNoticeTitles } from '../..
 import { enqueueMail } from '../../mail/mailQueue';
 import { createNotifications } from '../notifications/createNotifications';
 
+function getEventPath(eventId: string): string {
+  return `/event/${encodeURIComponent(eventId)}`;
+}
+
 /** Notifies the owner of each of `registrations` once per `notice` and start time. A cancellation is also mailed. */
 export async function sendEventNotice(
   context: ServerContext,
@@ -27,7 +31,7 @@ export async function sendEventNotice(
       deduplicationKey: `event:${notice}:${id}:${event.startsAt.getTime()}`,
       title,
       body,
-      path: `/event/${encodeURIComponent(event.id)}`,
+      path: getEventPath(event.id),
     })),
   );
   if (notice === 'cancelled') {
@@ -57,4 +61,14 @@ export function sendEventReminders(context: ServerContext): Promise<void> {
       await sendEventNotice(context, transaction, 'reminder', event, registrations);
     }
   });
+}
+
+/** A withdrawn event has no screen, so its notifications open the list of events. */
+export async function redirectEventNotices(transaction: Database, eventId: string): Promise<void> {
+  await transaction
+    .updateTable('notifications')
+    .set({ path: '/events' })
+    .where('userId', 'in', transaction.selectFrom('registrations').select('userId').where('eventId', '=', eventId))
+    .where('path', '=', getEventPath(eventId))
+    .execute();
 }

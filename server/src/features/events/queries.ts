@@ -47,7 +47,12 @@ export async function listUpcomingEvents({ db, clock }: ServerContext, language:
 }
 
 export async function getEvent({ db, clock }: ServerContext, id: string, language: Language): Promise<ExchangeEvent> {
-  const row = await db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('id', '=', id)
+    .where('isWithdrawn', '=', false)
+    .executeTakeFirst();
   if (!row) throw createNotFoundError();
   return toEvent(row, language, clock.now());
 }

@@ -63,10 +63,7 @@ function registerOfficeRoutes(office: RouteScope, context: ServerContext): void 
   office.get(
     '/events/:id/registrations',
     { schema: { params: IdParamsSchema, response: { 200: z.array(RegistrantSchema) } } },
-    async ({ params }) => {
-      const event = await getEvent(context, params.id, 'en');
-      return listRegistrants(context.db, event.id);
-    },
+    ({ params }) => listRegistrants(context.db, params.id),
   );
 
   office.post(

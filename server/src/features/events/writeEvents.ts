@@ -1,7 +1,7 @@
 import type { EventRecord } from '@tonkla/domain/schemas/events';
 import { sql } from 'kysely';
 
-import { sendEventNotice } from './notices';
+import { redirectEventNotices, sendEventNotice } from './notices';
 import type { EventRow } from './queries';
 import { lockEvent, reallocateSeats } from './seats';
 import type { ServerContext } from '../../context';
@@ -74,7 +74,11 @@ export async function writeEvents(
     const storedEvent = storedById.get(id);
     if (storedEvent && status === 'cancelled') await cancelEvent(context, transaction, storedEvent);
   }
-  const rows = records.map((record) => ({ ...record, status: record.status === 'full' ? 'open' : record.status }));
+  const rows = records.map((record) => ({
+    ...record,
+    status: record.status === 'full' ? 'open' : record.status,
+    isWithdrawn: false,
+  }));
   await upsertRows(transaction, 'events', rows, {
     key: { id: 'text' },
     values: {
@@ -87,6 +91,7 @@ export async function writeEvents(
       endsAt: 'timestamptz',
       capacity: 'integer',
       status: 'event_status',
+      isWithdrawn: 'boolean',
     },
   });
   for (const storedEvent of storedEvents) await applyEventChange(context, transaction, storedEvent);
@@ -107,5 +112,6 @@ export async function withdrawEvent(context: ServerContext, transaction: Databas
 
   if (event.endsAt > context.clock.now()) await cancelEvent(context, transaction, event);
   await transaction.updateTable('events').set({ isWithdrawn: true }).where('id', '=', id).execute();
+  await redirectEventNotices(transaction, id);
   return true;
 }
