@@ -69,11 +69,27 @@ describe('a price file', () => {
     ['AAA,2026-08-17,1,250.50,12000', 'Has 5 cells but the header has 4'],
     ['AAA,2026-02-30,1,1', 'date: "2026-02-30" is not a date'],
     ['AAA,2026-08-17,1.2.3,1', 'close: "1.2.3" is not a number'],
-    ['AAA,2026-08-17,1', 'volume: The value is missing'],
+    ['AAA,2026-08-17,1,', 'volume: The value is missing'],
+    ['AAA,20260817', "Has 2 of the header's 4 cells"],
+    ['AAA;20260817;1;1', "Has 1 of the header's 4 cells"],
   ])('reports the row %s', async (row, expectedCause) => {
     const { issues } = await parseContent('prices', HEADER + row);
     expect(issues).toEqual([{ location: 'line 2', message: expect.stringContaining(expectedCause) }]);
   });
+});
+
+test('a row truncated before its optional columns is reported', async () => {
+  const { issues } = await parseContent('actions', 'symbol,type,exDate,paymentDate,amount\nAAA,XD,2026-08-20');
+  expect(issues).toEqual([{ location: 'line 2', message: expect.stringContaining('truncated') }]);
+});
+
+test.each([
+  ['\t', 'CEO says, "no merger" today'],
+  [';', 'CEO says, "no merger" today'],
+  [',', 'CEO speaks; "no merger" today'],
+])('with the delimiter %j, the cell %s keeps its spaces', async (delimiter, title) => {
+  const content = `id|title|publishedAt\n1|${title}|2026-08-17`.replaceAll('|', delimiter);
+  expect(await parseRecords('news', content)).toMatchObject([{ title }]);
 });
 
 describe('dates', () => {

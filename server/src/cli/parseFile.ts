@@ -96,6 +96,11 @@ function parseRow({ cells }: TableRow, header: Header, conventions: FileConventi
       `Has ${cells.length} cells but the header has ${headerWidth}; quote values that contain the delimiter`,
     );
   }
+  if (countFilledCells(header.row.cells.slice(cells.length)) > 0) {
+    throw new FileError(
+      `Has ${cells.length} of the header's ${headerWidth} cells; the row is truncated or uses another delimiter`,
+    );
+  }
 
   const fields: Fields = {};
   for (const { field, column, cellIndex, language } of header.bindings) {

@@ -49,13 +49,18 @@ function createLineLocator(text: string): (offset: number) => string {
   };
 }
 
+/** Papa Parse recognizes an opening quote only directly after `delimiter`. */
+function trimBeforeOpeningQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`[${delimiter}] +"(?=[^"${delimiter}\\n])`, 'g'), `${delimiter}"`);
+}
+
 function readDelimitedText(rawText: string, scoreHeader: HeaderScorer): TableRow[] {
-  // Papa Parse accepts one kind of line ending per file, and a quote only directly after a delimiter.
-  const text = rawText.replaceAll(rawText.includes('\n') ? '\r\n' : '\r', '\n').replace(/([,;]) +"(?![",;\n])/g, '$1"');
+  // Papa Parse accepts one kind of line ending per file.
+  const untrimmedText = rawText.replaceAll(rawText.includes('\n') ? '\r\n' : '\r', '\n');
 
   // A title row misleads Papa Parse's own guess, so the delimiter is the one that reveals the header.
   const scores = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, {
+    const { data } = Papa.parse<string[]>(trimBeforeOpeningQuotes(untrimmedText, delimiter), {
       delimiter,
       newline: '\n',
       preview: MAX_HEADER_ROW_INDEX,
@@ -63,7 +68,8 @@ function readDelimitedText(rawText: string, scoreHeader: HeaderScorer): TableRow
     });
     return Math.max(0, ...data.map(scoreHeader));
   });
-  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  const text = trimBeforeOpeningQuotes(untrimmedText, delimiter);
 
   const rows: TableRow[] = [];
   const getLocation = createLineLocator(text);
