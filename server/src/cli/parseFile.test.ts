@@ -100,6 +100,7 @@ describe('dates', () => {
     ['2026-01-01T00:00:00+07:00', '2026-01-01'],
     ['2025-12-31T17:00:00Z', '2026-01-01'],
     ['29/2/2571', '2028-02-29'],
+    ['7 ส.ค. 69', '2026-08-07'],
     ['06 February 2026', '2026-02-06'],
     ['"Friday, August 7, 2026"', '2026-08-07'],
     ['วันจันทร์ที่ ๑๖ มีนาคม พ.ศ. ๒๕๖๙', '2026-03-16'],
@@ -113,6 +114,16 @@ describe('dates', () => {
 
   test('ambiguous dates are refused with the option to pass', async () => {
     expect((await parseContent('holidays', 'date\n3/9/2026')).issues[0].message).toContain('--date-format');
+  });
+
+  test('month first is never inferred', async () => {
+    const { records, issues } = await parseContent('holidays', 'date\n03/04/2026\n05/06/2026\n01/13/2026');
+    expect(records).toEqual([]);
+    expect(issues[0].message).toContain('--date-format');
+  });
+
+  test.each(['7-Aug-69', '7 ส.ค. 26'])('the implausible year of %s is refused', async (text) => {
+    expect((await parseContent('holidays', `date\n${text}`)).issues[0].message).toContain('four digits');
   });
 
   test('the date order option resolves ambiguous dates', async () => {

@@ -20,6 +20,10 @@ const DAY_THEN_NAME_PATTERN =
   /^(?<day>\d{1,2})(?:st|nd|rd|th)?[-/\s]*(?<name>[^-/\d\s,]+)[-/,\s]*(?:พ\.ศ\.\s*)?(?<year>\d{4}|\d\d)$/i;
 const NAME_THEN_DAY_PATTERN = /^(?<name>[^-/\d\s,]+)[-/\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/,\s]+(?<year>\d{4})$/i;
 
+/** How far from the present a two-digit year may be. Beyond that, it is probably of the other era. */
+const MAX_PAST_YEARS = 30;
+const MAX_FUTURE_YEARS = 10;
+
 function normalizeMonthName(name: string): string {
   return name.replaceAll('.', '').toLowerCase();
 }
@@ -37,7 +41,7 @@ function padNumber(value: number | string): string {
   return String(value).padStart(2, '0');
 }
 
-/** Infers the order from numbers above 12. Returns undefined if the dates fit both orders, or contradict each other. */
+/** Infers day first from a day above 12. Month first is never inferred, because one typo would transpose every date. */
 export function inferDateOrder(texts: Iterable<string>): DateOrder | undefined {
   const orders = new Set<DateOrder>();
   for (const text of texts) {
@@ -45,7 +49,17 @@ export function inferDateOrder(texts: Iterable<string>): DateOrder | undefined {
     if (Number(first) > 12) orders.add('dayFirst');
     else if (Number(second) > 12) orders.add('monthFirst');
   }
-  return orders.size === 1 ? [...orders][0] : undefined;
+  return orders.has('dayFirst') && !orders.has('monthFirst') ? 'dayFirst' : undefined;
+}
+
+/** A two-digit year is Buddhist beside a Thai month and Gregorian beside an English one. */
+function expandTwoDigitYear(digits: string, monthName: string): number {
+  const year = Number(digits) + (detectLanguage(monthName) === 'th' ? 2500 - BUDDHIST_ERA_OFFSET : 2000);
+  const currentYear = new Date().getFullYear();
+  if (year < currentYear - MAX_PAST_YEARS || year > currentYear + MAX_FUTURE_YEARS) {
+    throw new FileError(`The year "${digits}" beside "${monthName}" would be ${year}. Write it with four digits`);
+  }
+  return year;
 }
 
 /** Returns `[year, month, day]`, or an empty array if `text` has no known layout. */
@@ -70,9 +84,8 @@ function splitDate(text: string, dateOrder: DateOrder | undefined): number[] {
     year = '',
   } = (DAY_THEN_NAME_PATTERN.exec(text) ?? NAME_THEN_DAY_PATTERN.exec(text))?.groups ?? {};
   const month = MONTHS_BY_NAME.get(normalizeMonthName(name));
-  // A two-digit year is Buddhist beside a Thai month and Gregorian beside an English one.
-  const century = detectLanguage(name) === 'th' ? '25' : '20';
-  return month ? [Number(year.padStart(4, century)), month, Number(day)] : [];
+  if (!month) return [];
+  return [year.length === 2 ? expandTwoDigitYear(year, name) : Number(year), month, Number(day)];
 }
 
 /** Returns `HH:mm` for the time at the end of `text`, or undefined if there is none. */
