@@ -1,3 +1,4 @@
+import { addCalendarDays } from '@tonkla/domain/bangkokTime';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
@@ -180,6 +181,13 @@ test("the European Central Bank's layout gives a rate per currency", async () =>
     { date: '2026-02-06', base: 'EUR', quote: 'THB', rate: 37.269 },
     { date: '2026-02-06', base: 'EUR', quote: 'USD', rate: 1.1794 },
   ]);
+});
+
+test('a history of 7,000 dates and 30 currencies gives the rates of its latest 90 dates', async () => {
+  const currencies = Intl.supportedValuesOf('currency').slice(0, 30);
+  const rows = Array.from({ length: 7000 }, (_, index) => addCalendarDays('2026-08-07', -index) + ',1.5'.repeat(30));
+  const { records, skippedRowCount } = await parseContent('fx', [`Date,${currencies.join()}`, ...rows].join('\n'));
+  expect([records.length, records[0].fields.date, skippedRowCount]).toEqual([2700, '2026-08-07', 6910]);
 });
 
 test('a range of weekdays gives a session per day', async () => {

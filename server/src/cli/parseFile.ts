@@ -137,6 +137,18 @@ function validateRecord({ schema }: ImportKind, fields: Fields): void {
   throw new FileError(causes.join('; '));
 }
 
+/** Drops the records that `kind` does not send, and counts their rows as skipped. */
+function applyRecordFilter(kind: ImportKind, parsedFile: ParsedFile): ParsedFile {
+  const isNeeded = kind.createRecordFilter?.(parsedFile.records.map((record) => record.fields));
+  if (!isNeeded) return parsedFile;
+  const droppedRecords = parsedFile.records.filter((record) => !isNeeded(record.fields));
+  return {
+    ...parsedFile,
+    records: parsedFile.records.filter((record) => isNeeded(record.fields)),
+    skippedRowCount: parsedFile.skippedRowCount + new Set(droppedRecords.map((record) => record.location)).size,
+  };
+}
+
 /** Turns a file into records of `kind`. A bad row becomes an issue; a problem with the whole file throws a FileError. */
 export async function parseFile(
   name: string,
@@ -152,6 +164,9 @@ export async function parseFile(
   const header = findHeader(filledRows, kind, options);
   const dataRows = selectDataRows(filledRows, header);
   if (dataRows.length === 0) throw new FileError('The file has no rows below its header');
+  if (dataRows.length > MAX_OFFICE_RECORD_COUNT) {
+    throw new FileError(`Holds ${dataRows.length} rows; the limit is ${MAX_OFFICE_RECORD_COUNT}. Split the file`);
+  }
 
   const conventions = inferConventions(dataRows, header, options);
   const defaultValues = parseDefaults(kind, options, conventions);
@@ -175,10 +190,5 @@ export async function parseFile(
       parsedFile.issues.push({ location: row.location, message: error.message });
     }
   }
-  if (parsedFile.records.length > MAX_OFFICE_RECORD_COUNT) {
-    throw new FileError(
-      `Holds ${parsedFile.records.length} records; the limit is ${MAX_OFFICE_RECORD_COUNT}. Split the file`,
-    );
-  }
-  return parsedFile;
+  return applyRecordFilter(kind, parsedFile);
 }

@@ -10,6 +10,8 @@ export interface ImportKind {
   columns: Columns;
   /** Needed where a row is not exactly one record. Returning none skips the row. */
   toRecords?(fields: Fields): Fields[];
+  /** Needed where the server has no use for some of a file's valid `records`. The filter accepts those to send. */
+  createRecordFilter?(records: Fields[]): (fields: Fields) => boolean;
 }
 
 export const SYMBOL_COLUMN: Column = {

@@ -80,6 +80,9 @@ const CURRENCY_COLUMNS: Columns = Object.fromEntries(
   Intl.supportedValuesOf('currency').map((currency) => [currency, { type: 'number' }]),
 );
 
+/** The server answers with the latest rates only, and decades of them would exceed its record limit. */
+const MAX_FX_DATE_COUNT = 90;
+
 /** Reads one rate per row, or the European Central Bank's layout: a column per currency, in units per euro. */
 export const fxKind: ImportKind = {
   schema: FxRateRecordSchema,
@@ -95,5 +98,10 @@ export const fxKind: ImportKind = {
     return Object.entries(ratesByCurrency)
       .filter(([, currencyRate]) => currencyRate !== undefined)
       .map(([currency, currencyRate]) => ({ date, base: base ?? 'EUR', quote: currency, rate: currencyRate }));
+  },
+  createRecordFilter(records) {
+    const dates = [...new Set(records.map((record) => record.date))].sort();
+    const latestDates = new Set(dates.slice(-MAX_FX_DATE_COUNT));
+    return (record) => latestDates.has(record.date);
   },
 };
