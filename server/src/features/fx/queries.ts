@@ -20,6 +20,7 @@ export async function listLatestRates(db: Database, { base, quote }: CurrencyPai
       LIMIT 1
     ) second_leg
     WHERE ${base} IN (first_leg.base, first_leg.quote)
+      AND first_leg.date <= (SELECT max(date) FROM fx_rates WHERE ${quote} IN (base, quote))
     ORDER BY first_leg.date DESC LIMIT 1
   )`;
   const rows = await db
