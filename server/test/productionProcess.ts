@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 
-import { startServerProcess } from '../../dev/server/serverProcess';
 import { TEST_SETTINGS } from './testServer';
+import { startServerProcess } from '../../dev/server/serverProcess';
 
 /** Identifies the connections of production processes in pg_stat_activity. */
 export const APPLICATION_NAME = 'production_process';
