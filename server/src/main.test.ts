@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 
 import { systemClock } from './clock';
+import { enqueueJob } from './jobs/queue';
 import { startDatabaseProxy } from '../test/databaseProxy';
 import { createBar, createQuote, createSecurities } from '../test/marketRecords';
 import { APPLICATION_NAME, startProductionProcess } from '../test/productionProcess';
@@ -12,6 +13,14 @@ const server = setUpServerPerTest({ clock: systemClock });
 const waitUntil = (condition) => vi.waitUntil(condition, { timeout: 30_000, interval: 20 });
 
 const selectRows = async (query) => (await query.execute(server.db)).rows;
+
+const listConnections = () =>
+  selectRows(sql`
+    SELECT wait_event_type FROM pg_stat_activity
+    WHERE application_name = ${APPLICATION_NAME} AND datname = current_database()`);
+
+const waitUntilBlocked = () =>
+  waitUntil(async () => (await listConnections()).some((row) => row.waitEventType === 'Lock'));
 
 async function prepareEvent({ capacity, memberCount }) {
   await server.putRecords('events', [
@@ -75,10 +84,6 @@ describe('a killed process', () => {
   test('leaves nothing of an unfinished import', async () => {
     await server.putRecords('securities', createSecurities('AAA'));
     const serverProcess = await startProductionProcess(server);
-    const listConnections = () =>
-      selectRows(sql`
-        SELECT wait_event_type FROM pg_stat_activity
-        WHERE application_name = ${APPLICATION_NAME} AND datname = current_database()`);
 
     // An import writes daily_prices before price_dates, so this lock suspends it halfway.
     await server.db.transaction().execute(async (transaction) => {
@@ -87,7 +92,7 @@ describe('a killed process', () => {
       const settled = Promise.allSettled([
         serverProcess.sendRequest('PUT', '/office/prices', server.config.OFFICE_KEY, bars),
       ]);
-      await waitUntil(async () => (await listConnections()).some((row) => row.waitEventType === 'Lock'));
+      await waitUntilBlocked();
       await Promise.all([serverProcess.stop('SIGKILL'), settled]);
     });
     await waitUntil(async () => (await listConnections()).length === 0);
@@ -97,35 +102,50 @@ describe('a killed process', () => {
 });
 
 describe('lost database connections', () => {
-  /** Starts a process that serves AAA at 10, then ends its connections and refuses new ones until `restoreDatabase`. */
-  async function startDisconnectedProcess() {
+  /** Starts a process that serves AAA at 10 and reaches the database through a proxy. */
+  async function startProxiedProcess() {
     await server.putRecords('securities', createSecurities('AAA'));
     await publishQuote(10);
     const proxy = await startDatabaseProxy(server.config.DATABASE_URL);
     const serverProcess = await startProductionProcess({ config: { ...server.config, DATABASE_URL: proxy.url } });
-    proxy.setReachable(false);
-    return { ...serverProcess, restoreDatabase: () => proxy.setReachable(true) };
+    return { ...serverProcess, setDatabaseReachable: proxy.setReachable };
   }
 
   test('market reads go on from memory', async () => {
-    const serverProcess = await startDisconnectedProcess();
+    const serverProcess = await startProxiedProcess();
+    serverProcess.setDatabaseReachable(false);
     expect((await serverProcess.sendRequest('GET', '/ready')).status).toBe(503);
     expect(await getLastPrice(serverProcess)).toBe(10);
   });
 
   test('the process catches up once the database is back', async () => {
-    const serverProcess = await startDisconnectedProcess();
+    const serverProcess = await startProxiedProcess();
+    serverProcess.setDatabaseReachable(false);
     await publishQuote(11);
-    serverProcess.restoreDatabase();
+    serverProcess.setDatabaseReachable(true);
+    await expect.poll(() => getLastPrice(serverProcess), { timeout: 30_000 }).toBe(11);
+  });
+
+  test('a job in progress does not crash the process', async () => {
+    const serverProcess = await startProxiedProcess();
+    await server.db.transaction().execute(async (transaction) => {
+      await sql`LOCK sessions`.execute(transaction);
+      await enqueueJob(server.db, 'deleteExpiredSessions');
+      await waitUntilBlocked();
+      serverProcess.setDatabaseReachable(false);
+    });
+    await publishQuote(11);
+    serverProcess.setDatabaseReachable(true);
     await expect.poll(() => getLastPrice(serverProcess), { timeout: 30_000 }).toBe(11);
   });
 
   test('jobs run again once the database is back', async () => {
-    const serverProcess = await startDisconnectedProcess();
+    const serverProcess = await startProxiedProcess();
+    serverProcess.setDatabaseReachable(false);
     const member = await server.signIn();
     await member.post('/me/deletion-request');
     await serverProcess.sendRequest('GET', '/ready');
-    serverProcess.restoreDatabase();
+    serverProcess.setDatabaseReachable(true);
     await expect.poll(() => server.mailbox, { timeout: 30_000 }).toMatchObject([{ to: member.user.email }]);
   });
 });
