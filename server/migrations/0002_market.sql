@@ -32,6 +32,7 @@ CREATE TABLE daily_prices (
   PRIMARY KEY (symbol, date)
 );
 CREATE INDEX ON daily_prices (date);
+CREATE INDEX ON daily_prices (date) WHERE is_live;
 
 CREATE TABLE price_dates (
   date date PRIMARY KEY,

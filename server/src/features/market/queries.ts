@@ -49,8 +49,14 @@ export async function findTradingDate(db: Database, market: Market): Promise<Cal
     WITH listed AS (
       SELECT symbol FROM securities WHERE market = ${market} AND type IN ('stock', 'fund') AND NOT delisted
     )
-    SELECT date FROM (SELECT date FROM price_dates ORDER BY date DESC OFFSET 0) candidate
-    WHERE (
+    SELECT date FROM (
+      -- Rules out sparse days without reading their rows.
+      SELECT date FROM price_dates
+      WHERE 2 * symbol_count >= (SELECT count(*) FROM listed)
+        OR (SELECT true FROM daily_prices WHERE is_live AND daily_prices.date = price_dates.date LIMIT 1)
+      ORDER BY date DESC OFFSET 0
+    ) candidate
+    WHERE EXISTS (SELECT FROM listed) AND (
       SELECT bool_or(is_live AND volume > 0)
         OR 2 * count(*) FILTER (WHERE NOT is_live) >= (SELECT greatest(count(*), 1) FROM listed)
       FROM daily_prices JOIN listed USING (symbol) WHERE daily_prices.date = candidate.date

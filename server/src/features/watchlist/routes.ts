@@ -10,8 +10,8 @@ import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
 import type { MarketCache } from '../market/marketCache';
 
-function toWatchItem(row: WatchItemRow, security: Security): WatchItem {
-  return { ...row, addedAt: toBangkokIsoString(row.addedAt), security };
+function toWatchItem({ userId, symbol, addedAt, sortOrder }: WatchItemRow, security: Security): WatchItem {
+  return { userId, symbol, addedAt: toBangkokIsoString(addedAt), sortOrder, security };
 }
 
 export function createWatchlistFeature(context: ServerContext, marketCache: MarketCache): Feature {
