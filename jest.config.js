@@ -23,6 +23,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/screens/support/startServer.js',
   globalTeardown: '<rootDir>/test/screens/support/stopServer.js',
   testTimeout: 120_000,
+  // The mounted app leaves cache and polling timers running, as it does on a phone.
+  forceExit: true,
   // One worker per platform.
   maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({

@@ -12,6 +12,16 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// expo-router's testing library installs Reanimated's mock, which lacks this hook of the real module.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useComposedEventHandler: () => jest.fn(),
+}));
+
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { WIFI_SETTINGS: 'android.settings.WIFI_SETTINGS' },
+  startActivityAsync: jest.fn(),
+}));
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
