@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import type { User } from '@tonkla/domain/schemas/member';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/context';
 import { returnToTab, goBack } from '@/utils/navigation';
@@ -17,28 +19,36 @@ interface SignInFlow {
   continueAsVisitor(): void;
 }
 
+/** Returns a function that leaves Sign-in once `user` is signed in. */
+function useSignInCompletion(): (user: User | null) => void {
+  const { stores, followSync } = useServices();
+  const askForNotifications = useNotificationPrompt();
+
+  return (user) => {
+    if (!user) return;
+    const { hasExpired, changeAfterSignIn } = stores.session.getState();
+    stores.settings.setState({ hasChosenVisitor: false });
+    if (changeAfterSignIn) {
+      followSync.enqueueChange(changeAfterSignIn);
+      askForNotifications();
+    }
+    void followSync.flushChanges();
+    if (hasExpired) goBack();
+    else returnToTab('/me');
+  };
+}
+
 export function useSignInFlow(): SignInFlow {
-  const { session, stores, followSync } = useServices();
+  const { session, stores } = useServices();
   const { scheme } = useTheme();
   const language = useLanguage();
-  const askForNotifications = useNotificationPrompt();
+  const completeSignIn = useSignInCompletion();
 
   useEffect(() => () => stores.session.setState({ hasExpired: false, changeAfterSignIn: null }), [stores]);
 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: () => session.signIn({ lang: language, theme: scheme }),
-    onSuccess(isSignedIn) {
-      if (!isSignedIn) return;
-      const { hasExpired, changeAfterSignIn } = stores.session.getState();
-      stores.settings.setState({ hasChosenVisitor: false });
-      if (changeAfterSignIn) {
-        followSync.enqueueChange(changeAfterSignIn);
-        askForNotifications();
-      }
-      void followSync.flushChanges();
-      if (hasExpired) goBack();
-      else returnToTab('/me');
-    },
+    onSuccess: completeSignIn,
   });
 
   function continueAsVisitor(): void {
@@ -49,6 +59,18 @@ export function useSignInFlow(): SignInFlow {
   }
 
   return { signIn: mutate, isSigningIn: isPending, hasFailed: isError, continueAsVisitor };
+}
+
+/** Completes a sign-in whose redirect arrives after the user returned by the app's icon, or after a restart. */
+export function useSignInDeepLink(): void {
+  const { t } = useTranslation();
+  const { platform, session, showToast } = useServices();
+  const completeSignIn = useSignInCompletion();
+
+  const handleRedirect = useEffectEvent((redirectUrl: string) => {
+    session.resumeSignIn(redirectUrl).then(completeSignIn, () => showToast({ kind: 'error', title: t('auth.failed') }));
+  });
+  useEffect(() => platform.authBrowser.onRedirect((redirectUrl) => handleRedirect(redirectUrl)), [platform]);
 }
 
 export function useSignOut(): () => Promise<void> {

@@ -12,6 +12,8 @@ export interface AuthBrowser {
   redirectUri: string;
   /** Resolves to the URL that the page redirected to, or to null if the user closed it. */
   openAuthSession(url: string): Promise<string | null>;
+  /** Reports redirects that arrive as deep links, including the one that launched the app. */
+  onRedirect(handler: (redirectUrl: string) => void): Unsubscribe;
 }
 
 export interface Links {

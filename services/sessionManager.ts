@@ -1,3 +1,5 @@
+import type { User } from '@tonkla/domain/schemas/member';
+import type { Session } from '@tonkla/domain/schemas/session';
 import type { StoreApi } from 'zustand';
 
 import type { HttpClient, TokenSource } from '@/api/httpClient';
@@ -7,7 +9,7 @@ import { generateSecret } from '@/utils/crypto';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { createActiveSession, type ActiveSession } from './activeSession';
-import { authorizeMember, type PageAppearance } from './authorization';
+import { authorizeMember, completeAuthorization, type PageAppearance } from './authorization';
 import { loadCredentials, saveCredentials, type Credentials } from './credentials';
 import type { MemberData } from './memberData';
 import type { SignOutQueue } from './signOutQueue';
@@ -16,8 +18,10 @@ export interface SessionManager {
   getTokenSource(): TokenSource | undefined;
   /** Resumes the stored sign-in, if any, without the network. Rejects if secure storage fails. */
   restoreSession(): Promise<void>;
-  /** Resolves to false if the user cancels. */
-  signIn(appearance: PageAppearance): Promise<boolean>;
+  /** Resolves to null if the user cancels. */
+  signIn(appearance: PageAppearance): Promise<User | null>;
+  /** Completes a sign-in from a deep link. Resolves to null if none is waiting for `redirectUrl`. */
+  resumeSignIn(redirectUrl: string): Promise<User | null>;
   signOut(): Promise<void>;
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
 }
@@ -39,6 +43,7 @@ export function createSessionManager({
 }: SessionManagerOptions): SessionManager {
   const { secureStorage } = platform;
   let activeSession: ActiveSession | undefined;
+  let latestAttempt: Promise<User | null> = Promise.resolve(null);
 
   async function startSession(credentials: Credentials, accessToken?: string): Promise<void> {
     const { userId, storageSecret, isLockEnabled } = credentials;
@@ -67,6 +72,17 @@ export function createSessionManager({
     ]);
   }
 
+  async function adoptSession(session: Session | null): Promise<User | null> {
+    if (!session) return null;
+    await endSession('signedOut');
+
+    const { user, refreshToken, accessToken } = session;
+    const credentials = { userId: user.id, refreshToken, storageSecret: generateSecret(), isLockEnabled: false };
+    await saveCredentials(secureStorage, credentials);
+    await startSession(credentials, accessToken);
+    return user;
+  }
+
   return {
     getTokenSource: () => activeSession,
     signOut: () => endSession('signedOut'),
@@ -76,16 +92,18 @@ export function createSessionManager({
       if (credentials) await startSession(credentials);
     },
 
-    async signIn(appearance) {
-      const session = await authorizeMember(platform, http, appearance);
-      if (!session) return false;
-      await endSession('signedOut');
+    signIn(appearance) {
+      latestAttempt = authorizeMember(platform, http, appearance).then(adoptSession);
+      return latestAttempt;
+    },
 
-      const { user, refreshToken, accessToken } = session;
-      const credentials = { userId: user.id, refreshToken, storageSecret: generateSecret(), isLockEnabled: false };
-      await saveCredentials(secureStorage, credentials);
-      await startSession(credentials, accessToken);
-      return true;
+    resumeSignIn(redirectUrl) {
+      // An attempt that is still open receives the same redirect, and goes first.
+      latestAttempt = latestAttempt
+        .catch(ignoreError)
+        .then(() => completeAuthorization(platform, http, redirectUrl))
+        .then(adoptSession);
+      return latestAttempt;
     },
 
     async setLockEnabled(isLockEnabled) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useLanguageSync } from '@/hooks/useAccount';
-import { useExpiryRedirect } from '@/hooks/useAuthFlow';
+import { useExpiryRedirect, useSignInDeepLink } from '@/hooks/useAuthFlow';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useIsMember, useOwnerId } from '@/hooks/useSession';
 import { useServices } from '@/services/context';
@@ -16,6 +16,7 @@ export default function BackgroundTasks() {
   const isMember = useIsMember();
   const [prefetchedOwnerId, setPrefetchedOwnerId] = useState<string>();
   useExpiryRedirect();
+  useSignInDeepLink();
   useLanguageSync();
   usePushMessages();
 

@@ -42,7 +42,8 @@ export function createBrowserPlatform(): Platform {
   return {
     apiUrl,
     deviceName: 'Browser',
-    authBrowser: createAuthBrowser(`${location.origin}/sign-in`),
+    // The popup hands its redirect to the window that opened it, and must not complete the sign-in itself.
+    authBrowser: { ...createAuthBrowser(`${location.origin}/sign-in`), onRedirect: () => () => undefined },
     notifications: createBrowserNotifications(),
     push: pushUrl ? createLocalPushGateway(pushUrl) : undefined,
     loadChartEngine: () => LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }),

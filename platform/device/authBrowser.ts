@@ -1,4 +1,7 @@
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { ignoreError } from '@/utils/ignoreError';
 
 import type { AuthBrowser } from '../types';
 
@@ -13,6 +16,15 @@ export function createAuthBrowser(redirectUri: string): AuthBrowser {
         preferEphemeralSession: true,
       });
       return result.type === 'success' ? result.url : null;
+    },
+
+    onRedirect(handler) {
+      function handleUrl(url: string | null): void {
+        if (url?.startsWith(redirectUri)) handler(url);
+      }
+      getInitialURL().then(handleUrl).catch(ignoreError);
+      const subscription = addEventListener('url', ({ url }) => handleUrl(url));
+      return () => subscription.remove();
     },
   };
 }

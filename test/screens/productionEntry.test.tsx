@@ -3,6 +3,8 @@ import { act, configure, fireEvent, screen, waitFor } from '@testing-library/rea
 import { getAllScheduledNotificationsAsync, getPermissionsAsync } from 'expo-notifications';
 import { router } from 'expo-router';
 import { deleteItemAsync, getItemAsync } from 'expo-secure-store';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 
 import { SCREEN_PATHS } from '../support/screenPaths';
 import { launchApp } from './support/launchApp';
@@ -67,4 +69,22 @@ test('the toggles show "Enable in settings" when permission is denied', async ()
   getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   act(() => router.push('/more/notification-settings'));
   expect(await screen.findByRole('button', { name: 'Enable in settings' })).toBeOnTheScreen();
+});
+
+describe('a redirect that launches the app', () => {
+  afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
+
+  test('completes the sign-in that was under way', async () => {
+    const completeIdentityPage = openAuthSessionAsync.getMockImplementation();
+    openAuthSessionAsync.mockClear().mockResolvedValueOnce({ type: 'dismiss' });
+    launchApp();
+    await tapButton('Sign in with member account');
+    await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+    screen.unmount();
+
+    const { url } = await completeIdentityPage(openAuthSessionAsync.mock.lastCall[0]);
+    Linking.getInitialURL.mockResolvedValue(url);
+    launchApp();
+    expect(await screen.findByText('฿1,288,301.84')).toBeOnTheScreen();
+  });
 });

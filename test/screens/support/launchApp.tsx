@@ -10,10 +10,10 @@ jest.mock('@/routeContext', () => ({
 }));
 
 jest.mock('expo-web-browser', () => ({
-  async openAuthSessionAsync(url) {
+  openAuthSessionAsync: jest.fn(async (url) => {
     const { data } = await jest.requireActual('axios').get(`${process.env.AUTHORIZER_URL}/?${url.split('?')[1]}`);
     return { type: 'success', url: data };
-  },
+  }),
 }));
 
 // Skia's canvas and the video player are native views. The browser tests draw and play them.
