@@ -23,6 +23,7 @@ import { useIsOnline } from './useIsOnline';
 import { useMemberResource, type Resource } from './useResource';
 import { useOwnerId } from './useSession';
 import { useLanguage } from './useSettings';
+import { useSharing } from './useSharing';
 
 const USER_KEY = ['user'];
 const DEVICES_KEY = ['devices'];
@@ -58,7 +59,7 @@ export function useSignOutDevice(): Action<string> {
 }
 
 export function useDownloadData(): Action {
-  const { sharing } = useServices().platform;
+  const sharing = useSharing();
   return useAction({
     async send(http) {
       const json = JSON.stringify(await fetchDataExport(http), null, 2);

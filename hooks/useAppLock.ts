@@ -7,16 +7,16 @@ import { ignoreError } from '@/utils/ignoreError';
 
 import { useSessionState } from './useSession';
 
-/** While the lock is enabled, covers the app switcher and locks the app when it goes to the background. */
+/** While the lock is enabled, covers the app switcher and locks the app when the user leaves it. */
 export function useAutoLock(): void {
-  const { platform, stores } = useServices();
+  const { platform, stores, autoLock } = useServices();
   const isLockEnabled = useSessionState('isLockEnabled');
 
   useEffect(() => {
     if (!isLockEnabled) return;
     platform.deviceLock.setAppSwitcherCovered(true).catch(ignoreError);
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'background') return;
+      if (!autoLock.recordAppState(state)) return;
       Keyboard.dismiss();
       stores.session.setState({ isLocked: true });
     });
@@ -24,7 +24,7 @@ export function useAutoLock(): void {
       subscription.remove();
       platform.deviceLock.setAppSwitcherCovered(false).catch(ignoreError);
     };
-  }, [isLockEnabled, platform, stores]);
+  }, [autoLock, isLockEnabled, platform, stores]);
 }
 
 /** Prompts once, as soon as the app is in the foreground, and returns a function that prompts again. */

@@ -19,10 +19,11 @@ export function useNotificationPermission(): NotificationPermission | undefined 
 
 /** Returns a function that asks for permission, unless the user has already answered. */
 export function useNotificationPrompt(): () => void {
-  const { platform, queryClient } = useServices();
+  const { platform, queryClient, autoLock } = useServices();
 
   async function askForPermission(): Promise<void> {
     if ((await platform.notifications.getPermission()) !== 'undetermined') return;
+    autoLock.deferLock();
     await platform.notifications.requestPermission();
     await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
   }

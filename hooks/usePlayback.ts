@@ -3,6 +3,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer as NativePlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useFullscreen, type Fullscreen } from './useFullscreen';
 import { useSessionState } from './useSession';
 
 const SAVE_INTERVAL_SECONDS = 10;
@@ -17,6 +18,7 @@ export interface PlaybackOptions {
 
 interface Playback {
   player: NativePlayer;
+  fullscreen: Fullscreen;
   isPlaying: boolean;
   hasFailed: boolean;
 }
@@ -28,6 +30,7 @@ export function usePlayback({ url, startPositionSec, onPosition, onEnd }: Playba
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const fullscreen = useFullscreen(player);
   const isFocused = useIsFocused();
   const isLocked = useSessionState('isLocked');
   const latestPosition = useRef(startPositionSec);
@@ -65,5 +68,5 @@ export function usePlayback({ url, startPositionSec, onPosition, onEnd }: Playba
   const saveOnUnmount = useEffectEvent(savePosition);
   useEffect(() => () => saveOnUnmount(), []);
 
-  return { player, isPlaying, hasFailed: status === 'error' };
+  return { player, fullscreen, isPlaying, hasFailed: status === 'error' };
 }

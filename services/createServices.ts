@@ -7,6 +7,7 @@ import { createI18n } from '@/locales';
 import type { Platform } from '@/platform/types';
 import type { ToastMessage } from '@/store/toast';
 
+import { createAutoLock, type AutoLock } from './autoLock';
 import { observeConnectivity } from './connectivity';
 import { createDeviceStorage, type DeviceStorage } from './deviceStorage';
 import { describeError } from './errorMessage';
@@ -26,6 +27,7 @@ export interface Services {
   queryClient: QueryClient;
   session: SessionManager;
   followSync: FollowSync;
+  autoLock: AutoLock;
   showToast(toast: ToastMessage): void;
   showError(error: unknown): void;
 }
@@ -45,6 +47,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const signOutQueue = createSignOutQueue(http, platform.secureStorage);
   const session = createSessionManager({ platform, http, sessionStore: stores.session, memberData, signOutQueue });
   const followSync = createFollowSync({ http, storage, stores, queryClient, onRefusal: showError });
+  const autoLock = createAutoLock();
 
   function showToast(toast: ToastMessage): void {
     stores.toast.setState({ toast });
@@ -75,5 +78,5 @@ export async function createServices(platform: Platform): Promise<Services> {
   focusManager.subscribe(flushQueues);
   flushQueues(true);
 
-  return { platform, storage, stores, i18n, http, queryClient, session, followSync, showToast, showError };
+  return { platform, storage, stores, i18n, http, queryClient, session, followSync, autoLock, showToast, showError };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import Grid from '@/components/ui/Grid';
 import { useLanguage } from '@/hooks/useSettings';
+import { useSharing } from '@/hooks/useSharing';
 import { useServices } from '@/services/context';
 import { buildTaxCsv, buildTaxHtml } from '@/utils/taxReport';
 
@@ -13,13 +14,14 @@ interface TaxExportButtonsProps {
 
 export default function TaxExportButtons({ summary }: TaxExportButtonsProps) {
   const { t } = useTranslation();
-  const { platform, showError } = useServices();
+  const { showError } = useServices();
+  const sharing = useSharing();
   const language = useLanguage();
   const fileName = `tonkla-dividend-tax-${summary.year}`;
   const exportPdf = (): Promise<void> =>
-    platform.sharing.sharePdf(`${fileName}.pdf`, buildTaxHtml(summary, language, t)).catch(showError);
+    sharing.sharePdf(`${fileName}.pdf`, buildTaxHtml(summary, language, t)).catch(showError);
   const exportCsv = (): Promise<void> =>
-    platform.sharing.shareTextFile(`${fileName}.csv`, 'text/csv', buildTaxCsv(summary, t)).catch(showError);
+    sharing.shareTextFile(`${fileName}.csv`, 'text/csv', buildTaxCsv(summary, t)).catch(showError);
   return (
     <Grid>
       <Button isCompact variant="secondary" icon="download" label={t('tax.exportPdf')} onPress={exportPdf} />

@@ -16,7 +16,7 @@ interface VideoPlayerProps extends PlaybackOptions {
 export default function VideoPlayer({ onRetry, ...playbackOptions }: VideoPlayerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { player, isPlaying, hasFailed } = usePlayback(playbackOptions);
+  const { player, fullscreen, isPlaying, hasFailed } = usePlayback(playbackOptions);
   if (hasFailed)
     return (
       <EmptyState
@@ -35,6 +35,8 @@ export default function VideoPlayer({ onRetry, ...playbackOptions }: VideoPlayer
         nativeControls
         playsInline
         fullscreenOptions={{ enable: true, orientation: 'landscape' }}
+        onFullscreenEnter={fullscreen.handleEnter}
+        onFullscreenExit={fullscreen.handleExit}
         style={styles.video}
       />
       {isPlaying && <KeepAwake />}
