@@ -1,4 +1,4 @@
-import type { ContentProgress, Follow, FollowTarget } from '@tonkla/domain/schemas/learning';
+import type { ContentProgress, Follow, FollowTarget, ProgressUpdate } from '@tonkla/domain/schemas/learning';
 
 import type { HttpClient } from './httpClient';
 
@@ -18,6 +18,6 @@ export function fetchProgress(http: HttpClient): Promise<ContentProgress[]> {
   return http.sendAsMember({ url: '/me/progress' });
 }
 
-export function saveProgress(http: HttpClient, data: ContentProgress): Promise<void> {
+export function saveProgress(http: HttpClient, data: ProgressUpdate): Promise<void> {
   return http.sendAsMember({ method: 'PUT', url: '/me/progress', data });
 }

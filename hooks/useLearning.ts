@@ -1,7 +1,7 @@
 import { createEmptyProgress } from '@tonkla/domain/content';
 import { ContentSummarySchema, type ContentSummary } from '@tonkla/domain/schemas/content';
-import type { ContentProgress } from '@tonkla/domain/schemas/learning';
-import { useLayoutEffect, useRef, useState } from 'react';
+import type { ContentProgress, ProgressUpdate } from '@tonkla/domain/schemas/learning';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { fetchFollows, fetchProgress } from '@/api/learning';
 import { useServices } from '@/services/context';
@@ -49,12 +49,25 @@ export interface ProgressState {
   updateProgress(getNext: (latest: ContentProgress) => ContentProgress): void;
 }
 
-function useProgressList(): Resource<ContentProgress[]> {
+function selectChangedFields(previous: ContentProgress, next: ContentProgress): ProgressUpdate {
+  const { contentId, lessonId, positionSec, done, completedLessonIds } = next;
+  // A position means nothing without its lesson.
+  const hasMoved = lessonId !== previous.lessonId || positionSec !== previous.positionSec;
+  return {
+    contentId,
+    completedLessonIds,
+    ...(hasMoved && { lessonId, positionSec }),
+    ...(done !== previous.done && { done }),
+  };
+}
+
+function useProgressList(): Resource<ProgressUpdate[]> {
   return useQueuedList('progress', fetchProgress);
 }
 
 export function useSavedProgress(contentId: string): ContentProgress | undefined {
-  return useProgressList().data?.find((progress) => progress.contentId === contentId);
+  const savedFields = useProgressList().data?.find((progress) => progress.contentId === contentId);
+  return useMemo(() => savedFields && { ...createEmptyProgress(contentId), ...savedFields }, [contentId, savedFields]);
 }
 
 /** A visitor's progress lasts only as long as the calling component. */
@@ -75,10 +88,11 @@ export function useProgress(contentId: string): ProgressState {
     progress,
     isLoading: userId !== null && !progressList.data && !progressList.error,
     updateProgress(getNext) {
-      const item = getNext(latestProgress.current);
-      if (item === latestProgress.current) return;
-      latestProgress.current = item;
-      setLocalProgress(item);
+      const nextProgress = getNext(latestProgress.current);
+      if (nextProgress === latestProgress.current) return;
+      const item = selectChangedFields(latestProgress.current, nextProgress);
+      latestProgress.current = nextProgress;
+      setLocalProgress(nextProgress);
       // By then, another person may even have signed in.
       if (stores.session.getState().userId === userId)
         followSync.enqueueChange({ list: 'progress', item, isRemoval: false });

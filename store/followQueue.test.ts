@@ -18,3 +18,10 @@ test('queued changes are applied over the list from the server', () => {
     { symbol: 'CCC' },
   ]);
 });
+
+test('queued progress keeps the fields of an earlier change', () => {
+  const store = createFollowQueueStore(AsyncStorage);
+  for (const fields of [{ done: true }, { positionSec: 12 }])
+    appendChange(store, { list: 'progress', item: { contentId: 'clip', ...fields }, isRemoval: false });
+  expect(store.getState().changes).toMatchObject([{ item: { done: true, positionSec: 12 } }]);
+});

@@ -1,4 +1,4 @@
-import type { ContentProgress, Follow } from '@tonkla/domain/schemas/learning';
+import { mergeProgress, type Follow, type ProgressUpdate } from '@tonkla/domain/schemas/learning';
 import type { Security } from '@tonkla/domain/schemas/market';
 import type { StateStorage } from 'zustand/middleware';
 
@@ -8,7 +8,7 @@ import { createPersistedStore, type PersistedStore } from './persistedStore';
 export interface QueuedListItems {
   watchlist: Security;
   follows: Pick<Follow, 'targetType' | 'targetId' | 'content'>;
-  progress: ContentProgress;
+  progress: ProgressUpdate;
 }
 
 export type QueuedList = keyof QueuedListItems;
@@ -38,11 +38,19 @@ function getTargetKey<List extends QueuedList>(list: List, item: QueuedListItems
   return `${list}:${ITEM_KEY_GETTERS[list](item)}`;
 }
 
-/** Appends `change` and drops any earlier change of the same target. */
+/** Progress is queued as changed fields, which add up. Any other item replaces the earlier one. */
+function mergeChange(earlierItem: PendingChange['item'] | undefined, change: PendingChange): PendingChange {
+  if (change.list !== 'progress' || !earlierItem || !('contentId' in earlierItem)) return change;
+  return { ...change, item: mergeProgress(earlierItem, change.item) };
+}
+
+/** Appends `change`, which supersedes any earlier change of the same target. */
 export function appendChange(store: FollowQueueStore, change: PendingChange): void {
+  const { changes } = store.getState();
   const targetKey = getTargetKey(change.list, change.item);
-  const otherChanges = store.getState().changes.filter(({ list, item }) => getTargetKey(list, item) !== targetKey);
-  store.setState({ changes: [...otherChanges, change] });
+  const earlierChange = changes.find(({ list, item }) => getTargetKey(list, item) === targetKey);
+  const otherChanges = changes.filter((queued) => queued !== earlierChange);
+  store.setState({ changes: [...otherChanges, mergeChange(earlierChange?.item, change)] });
 }
 
 /** Returns `items` as the server will have them after `changes`. */
@@ -56,7 +64,7 @@ export function applyChanges<List extends QueuedList>(
     if (change.list !== list) continue;
     const targetKey = getTargetKey(change.list, change.item);
     if (change.isRemoval) itemsByKey.delete(targetKey);
-    else itemsByKey.set(targetKey, change.item as QueuedListItems[List]);
+    else itemsByKey.set(targetKey, mergeChange(itemsByKey.get(targetKey), change).item as QueuedListItems[List]);
   }
   return [...itemsByKey.values()];
 }

@@ -139,3 +139,25 @@ test('offline, a video says that it needs a connection', async ({ page, backend 
   await page.reload();
   await expectText(page, 'Video needs a connection.');
 });
+
+test.describe('a course that was marked as done', () => {
+  const progress = { contentId: 'course', done: true, completedLessonIds: ['One'] };
+  const pollProgress = (member) => expect.poll(() => member.callApi('GET', '/me/progress'));
+
+  test.beforeEach(({ member }) => member.callApi('PUT', '/me/progress', progress));
+
+  test('keeps its progress on a phone that could not load it', async ({ page, member }) => {
+    await page.route('**/me/progress', (route) =>
+      route.request().method() === 'GET' ? route.abort() : route.continue(),
+    );
+    await page.goto('/content/course');
+    await page.getByText(/Two$/).click();
+    await pollProgress(member).toMatchObject([{ ...progress, lessonId: 'Two' }]);
+  });
+
+  test('can be unmarked', async ({ page, member }) => {
+    await page.goto('/content/course');
+    await tapButton(page, 'Done');
+    await pollProgress(member).toMatchObject([{ ...progress, done: false }]);
+  });
+});

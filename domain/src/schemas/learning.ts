@@ -25,3 +25,19 @@ export const ContentProgressSchema = z.object({
   completedLessonIds: z.array(RecordIdSchema).max(MAX_LESSON_COUNT).default([]),
 });
 export type ContentProgress = z.infer<typeof ContentProgressSchema>;
+
+/** Holds only the fields that changed, so a device with an outdated record cannot undo another's progress. */
+export const ProgressUpdateSchema = z.object({
+  contentId: RecordIdSchema,
+  positionSec: SecondsSchema.optional(),
+  done: z.boolean().optional(),
+  lessonId: RecordIdSchema.nullable().optional(),
+  /** Added to the lessons that are already complete. */
+  completedLessonIds: z.array(RecordIdSchema).max(MAX_LESSON_COUNT).optional(),
+});
+export type ProgressUpdate = z.infer<typeof ProgressUpdateSchema>;
+
+export function mergeProgress<Progress extends ProgressUpdate>(progress: Progress, update: ProgressUpdate): Progress {
+  const lessonIds = new Set([...(progress.completedLessonIds ?? []), ...(update.completedLessonIds ?? [])]);
+  return { ...progress, ...update, completedLessonIds: [...lessonIds].slice(-MAX_LESSON_COUNT) };
+}

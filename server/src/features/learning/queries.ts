@@ -1,10 +1,13 @@
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import { createEmptyProgress } from '@tonkla/domain/content';
 import type { Language } from '@tonkla/domain/language';
 import {
   MAX_FOLLOW_COUNT,
+  mergeProgress,
   type ContentProgress,
   type Follow,
   type FollowTarget,
+  type ProgressUpdate,
 } from '@tonkla/domain/schemas/learning';
 
 import type { ServerContext } from '../../context';
@@ -63,11 +66,20 @@ export function listProgress(db: Database, userId: string): Promise<ContentProgr
   return db.selectFrom('contentProgress').selectAll().where('userId', '=', userId).orderBy('contentId').execute();
 }
 
-export async function saveProgress(context: ServerContext, userId: string, progress: ContentProgress): Promise<void> {
-  await assertTargetExists(context, { targetType: 'content', targetId: progress.contentId });
-  await context.db
-    .insertInto('contentProgress')
-    .values({ ...progress, userId })
-    .onConflict((conflict) => conflict.columns(['userId', 'contentId']).doUpdateSet(progress))
-    .execute();
+export async function saveProgress(context: ServerContext, userId: string, update: ProgressUpdate): Promise<void> {
+  const { contentId } = update;
+  await assertTargetExists(context, { targetType: 'content', targetId: contentId });
+  await executeWithUserLock(context.db, userId, async (transaction) => {
+    const savedProgress = await transaction
+      .selectFrom('contentProgress')
+      .selectAll()
+      .where((eb) => eb.and({ userId, contentId }))
+      .executeTakeFirst();
+    const progress = mergeProgress(savedProgress ?? createEmptyProgress(contentId), update);
+    await transaction
+      .insertInto('contentProgress')
+      .values({ ...progress, userId })
+      .onConflict((conflict) => conflict.columns(['userId', 'contentId']).doUpdateSet(progress))
+      .execute();
+  });
 }

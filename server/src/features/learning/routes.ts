@@ -1,4 +1,9 @@
-import { ContentProgressSchema, FollowSchema, FollowTargetSchema } from '@tonkla/domain/schemas/learning';
+import {
+  ContentProgressSchema,
+  FollowSchema,
+  FollowTargetSchema,
+  ProgressUpdateSchema,
+} from '@tonkla/domain/schemas/learning';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
@@ -24,7 +29,7 @@ export function createLearningFeature(context: ServerContext): Feature {
       member.get('/me/progress', { schema: { response: { 200: z.array(ContentProgressSchema) } } }, (request) =>
         listProgress(context.db, request.userId),
       );
-      member.put('/me/progress', { schema: { body: ContentProgressSchema } }, async (request, reply) => {
+      member.put('/me/progress', { schema: { body: ProgressUpdateSchema } }, async (request, reply) => {
         await saveProgress(context, request.userId, request.body);
         return reply.code(204).send();
       });
