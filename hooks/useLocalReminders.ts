@@ -15,7 +15,7 @@ import { useWatchlist } from './useWatchlist';
 
 /** Without a push gateway, keeps the phone's own schedule of ex-date reminders in step with the watchlist. */
 export function useLocalReminders(): void {
-  const { notifications } = useServices().platform;
+  const { platform, stores } = useServices();
   const language = useLanguage();
   const calendar = useTradingCalendar();
   const permission = useNotificationPermission();
@@ -38,6 +38,9 @@ export function useLocalReminders(): void {
     if (permission !== 'granted' || !actions || followedSymbols === undefined || isEnabled === undefined) return;
     const symbols = isEnabled ? followedSymbols.split(',') : [];
     const followedActions = actions.filter((action) => symbols.includes(action.symbol));
-    notifications.replaceSchedule(planReminders(followedActions, calendar, language, new Date())).catch(ignoreError);
-  }, [actions, calendar, followedSymbols, isEnabled, language, notifications, permission]);
+    const previousTimes = stores.reminders.getState().deliveryTimes;
+    const plan = planReminders(followedActions, calendar, language, new Date(), previousTimes);
+    stores.reminders.setState({ deliveryTimes: plan.deliveryTimes });
+    platform.notifications.replaceSchedule(plan.notifications).catch(ignoreError);
+  }, [actions, calendar, followedSymbols, isEnabled, language, permission, platform, stores]);
 }

@@ -26,7 +26,11 @@ export function createMemberData(
   return {
     async openData(userId, storageSecret) {
       await storage.openMemberData(userId, storageSecret);
-      await Promise.all([stores.followQueue.persist.rehydrate(), stores.receivedPushes.persist.rehydrate()]);
+      await Promise.all([
+        stores.followQueue.persist.rehydrate(),
+        stores.receivedPushes.persist.rehydrate(),
+        stores.reminders.persist.rehydrate(),
+      ]);
       if (unsentQueue?.userId === userId) stores.followQueue.setState({ changes: unsentQueue.changes });
       unsentQueue = undefined;
     },
@@ -36,6 +40,7 @@ export function createMemberData(
       unsentQueue = { userId, changes: stores.followQueue.getState().changes };
       stores.followQueue.setState({ changes: [] });
       stores.receivedPushes.setState({ ids: [] });
+      stores.reminders.setState({ deliveryTimes: {} });
       stores.toast.setState({ toast: null });
       queryClient.removeQueries({ queryKey: [userId] });
       queryClient.getMutationCache().clear();

@@ -1,4 +1,4 @@
-import { addCalendarDays, createBangkokInstant, type CalendarDate } from './bangkokTime';
+import { addCalendarDays, createBangkokInstant, getBangkokDate, type CalendarDate } from './bangkokTime';
 import { getActionMark } from './corporateActions';
 import { formatDatePattern } from './dateFormat';
 import { groupBy } from './groupBy';
@@ -14,6 +14,11 @@ export const EX_DATE_REMINDER_SEPARATOR = ', ';
 
 /** Longer than any run of holidays. */
 export const REMINDER_LOOKAHEAD_DAYS = 30;
+
+const FIRST_DELIVERY_TIME = '08:00';
+const LAST_DELIVERY_TIME = '20:00';
+/** Lets several follows in a row share one notification. */
+const MIN_DELIVERY_DELAY_MS = 60_000;
 
 const MARK_NAMES: Record<string, Translations> = {
   split: { th: 'เปลี่ยนพาร์', en: 'split' },
@@ -37,23 +42,51 @@ export function getReminderPath(exDate: CalendarDate): string {
   return `/ex-dates/${exDate}`;
 }
 
-/** Plans one notification for each coming reminder date of `actions`, which must be in order of ex-date. */
+/** Epoch milliseconds by `<reminder date>:<action id>`. */
+export type DeliveryTimes = Record<string, number>;
+
+interface ReminderPlan {
+  notifications: ScheduledNotification[];
+  /** The next plan's `previousTimes`. */
+  deliveryTimes: DeliveryTimes;
+}
+
+/** Returns undefined once the delivery hours of `date` are over. */
+function chooseDeliveryTime(date: CalendarDate, now: Date): number | undefined {
+  if (now > createBangkokInstant(date, LAST_DELIVERY_TIME)) return undefined;
+  return Math.max(createBangkokInstant(date, FIRST_DELIVERY_TIME).getTime(), now.getTime() + MIN_DELIVERY_DELAY_MS);
+}
+
+/**
+ * Plans the coming reminders of `actions`, which must be in order of ex-date. One whose time in `previousTimes` has
+ * passed counts as delivered, and is not repeated.
+ */
 export function planReminders(
   actions: readonly CorporateAction[],
   calendar: TradingCalendar,
   language: Language,
   now: Date,
-): ScheduledNotification[] {
-  const reminders = actions.flatMap((action) =>
-    getReminderDates(calendar, action.exDate).map((date) => ({ date, action })),
+  previousTimes: DeliveryTimes,
+): ReminderPlan {
+  const deliveredToday = Object.fromEntries(
+    Object.entries(previousTimes).filter(
+      ([, time]) => time <= now.getTime() && getBangkokDate(time) === getBangkokDate(now),
+    ),
   );
-  return [...groupBy(reminders, (reminder) => reminder.date)]
-    .map(([date, dueReminders]) => ({
-      id: `ex-date:${date}`,
-      deliverAt: createBangkokInstant(date, '08:00'),
-      title: EX_DATE_REMINDER_TITLE[language],
-      body: dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR),
-      path: getReminderPath(dueReminders[0]?.action.exDate ?? date),
-    }))
-    .filter(({ deliverAt }) => deliverAt > now);
+  const reminders = actions.flatMap((action) =>
+    getReminderDates(calendar, action.exDate).flatMap((date) => {
+      const key = `${date}:${action.id}`;
+      const time = chooseDeliveryTime(date, now);
+      return time === undefined || key in deliveredToday ? [] : [{ key, time, action }];
+    }),
+  );
+  const notifications = [...groupBy(reminders, (reminder) => reminder.time)].map(([time, dueReminders]) => ({
+    id: `ex-date:${time}`,
+    deliverAt: new Date(time),
+    title: EX_DATE_REMINDER_TITLE[language],
+    body: dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR),
+    path: getReminderPath(dueReminders[0]?.action.exDate ?? getBangkokDate(time)),
+  }));
+  const plannedTimes = Object.fromEntries(reminders.map(({ key, time }) => [key, time]));
+  return { notifications, deliveryTimes: { ...deliveredToday, ...plannedTimes } };
 }
