@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { User } from '@tonkla/domain/schemas/member';
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,19 +22,21 @@ interface SignInFlow {
 /** Returns a function that leaves Sign-in once `user` is signed in. */
 function useSignInCompletion(): (user: User | null) => void {
   const { stores, followSync } = useServices();
+  const navigation = useNavigationContainerRef();
   const askForNotifications = useNotificationPrompt();
 
   return (user) => {
     if (!user) return;
-    const { hasExpired, changeAfterSignIn } = stores.session.getState();
+    const { expiredUserId, changeAfterSignIn } = stores.session.getState();
     stores.settings.setState({ hasChosenVisitor: false });
     if (changeAfterSignIn) {
       followSync.enqueueChange(changeAfterSignIn);
       askForNotifications();
     }
     void followSync.flushChanges();
-    if (hasExpired) goBack();
-    else returnToTab('/me');
+    // Me offers to withdraw a pending deletion.
+    if (user.id === expiredUserId && !user.deletionRequestedAt) goBack();
+    else navigation.reset({ routes: [{ name: '(tabs)', state: { routes: [{ name: 'me' }] } }] });
   };
 }
 
@@ -44,7 +46,7 @@ export function useSignInFlow(): SignInFlow {
   const language = useLanguage();
   const completeSignIn = useSignInCompletion();
 
-  useEffect(() => () => stores.session.setState({ hasExpired: false, changeAfterSignIn: null }), [stores]);
+  useEffect(() => () => stores.session.setState({ expiredUserId: null, changeAfterSignIn: null }), [stores]);
 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: () => session.signIn({ lang: language, theme: scheme }),
@@ -84,7 +86,7 @@ export function useSignOut(): () => Promise<void> {
 
 /** Opens Sign-in above the current screen when the server has ended the sign-in. */
 export function useExpiryRedirect(): void {
-  const hasExpired = useSessionState('hasExpired');
+  const hasExpired = useSessionState('expiredUserId') !== null;
   useEffect(() => {
     if (hasExpired) router.navigate('/sign-in');
   }, [hasExpired]);

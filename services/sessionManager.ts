@@ -63,7 +63,7 @@ export function createSessionManager({
     if (!endedSession) return;
     const { userId, refreshToken } = endedSession.getCredentials();
     activeSession = undefined;
-    sessionStore.setState({ ...SIGNED_OUT_STATE, hasExpired: reason === 'expired' });
+    sessionStore.setState({ ...SIGNED_OUT_STATE, expiredUserId: reason === 'expired' ? userId : null });
 
     await Promise.all([
       endedSession.discardCredentials().catch(ignoreError),

@@ -7,8 +7,8 @@ export const VISITOR_ID = 'visitor';
 export interface SessionState {
   /** Null for a visitor. */
   userId: string | null;
-  /** True from the server's refusal of a session until the user leaves Sign-in. */
-  hasExpired: boolean;
+  /** The member whose session the server refused, until the user leaves Sign-in. */
+  expiredUserId: string | null;
   /** The follow that led a visitor to Sign-in. */
   changeAfterSignIn: PendingChange | null;
   isLockEnabled: boolean;
@@ -17,7 +17,7 @@ export interface SessionState {
 
 export const SIGNED_OUT_STATE: SessionState = {
   userId: null,
-  hasExpired: false,
+  expiredUserId: null,
   changeAfterSignIn: null,
   isLockEnabled: false,
   isLocked: false,

@@ -9,7 +9,7 @@ import { useSessionState } from '@/hooks/useSession';
 
 export default function SignInActions() {
   const { t } = useTranslation();
-  const hasExpired = useSessionState('hasExpired');
+  const hasExpired = useSessionState('expiredUserId') !== null;
   const { signIn, isSigningIn, hasFailed, continueAsVisitor } = useSignInFlow();
   return (
     <Toolbar>

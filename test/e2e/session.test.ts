@@ -166,3 +166,26 @@ test.describe('a deletion request', () => {
     expect(await backend.office.sendRequest('GET', '/deletions')).toEqual([]);
   });
 });
+
+test.describe('after a sign-in expired on a pushed screen', () => {
+  test.beforeEach(async ({ page, backend, member }) => {
+    await page.goto('/more/profile');
+    await expectText(page, member.email);
+    await endBrowserSessions(backend);
+    await page.reload();
+    await expectText(page, /Your session has ended/);
+  });
+
+  test('another member starts on Me, with that screen closed', async ({ page, backend }) => {
+    await signInByMail(page, backend, 'second@example.com');
+    await expectText(page, 'Follow a security from Market');
+    await openTab(page, 'More');
+    await expect(findButton(page, 'Sign out')).toBeVisible();
+  });
+
+  test('a member with a pending deletion is offered to withdraw it', async ({ page, backend, member }) => {
+    await member.callApi('POST', '/me/deletion-request', {});
+    await signInByMail(page, backend, member.email);
+    await expect(findButton(page, 'Withdraw the request')).toBeVisible();
+  });
+});
