@@ -88,3 +88,11 @@ describe('a redirect that launches the app', () => {
     expect(await screen.findByText('฿1,288,301.84')).toBeOnTheScreen();
   });
 });
+
+test('a reinstall does not resume the sign-in that the Keychain kept', async () => {
+  await launchAndSignIn();
+  screen.unmount();
+  await AsyncStorage.clear();
+  launchApp();
+  expect(await screen.findByText('Sign in with member account')).toBeOnTheScreen();
+});
