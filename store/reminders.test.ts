@@ -6,7 +6,13 @@ const CALENDAR = { sessions: DEFAULT_TRADING_SESSIONS, holidays: [] };
 const createInstant = (time) => new Date(`2027-03-02T${time}:00+07:00`);
 
 function planDayBefore(time, symbols, previousPlan) {
-  const actions = symbols.map((symbol) => ({ id: symbol, symbol, type: 'XD', exDate: '2027-03-03' }));
+  const actions = symbols.map((symbol) => ({
+    id: symbol,
+    symbol,
+    type: 'XD',
+    splitFactor: null,
+    exDate: '2027-03-03',
+  }));
   return planReminders(actions, CALENDAR, 'en', createInstant(time), previousPlan?.deliveryTimes ?? {});
 }
 
