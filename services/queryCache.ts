@@ -1,10 +1,13 @@
 import { hashKey, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
-import { hasStatus } from '@/api/apiError';
+import { hasErrorCode, hasStatus } from '@/api/apiError';
 
 import type { DeviceStorage } from './deviceStorage';
 
 const DEFAULT_STALE_TIME_MS = 10_000;
+
+/** The resources that hold the depository's records. */
+const HOLDER_RESOURCES = ['holderRegistrations', 'payments', 'holderRequests', 'income'];
 
 interface QueryMeta extends Record<string, unknown> {
   /** The data is never written to disk. */
@@ -66,6 +69,12 @@ export function createQueryClient(storage: DeviceStorage): QueryClient {
     },
   });
 
+  /** Refused or withdrawn data must not come back from the cache. */
+  function dropData(queryKey: QueryKey, error: Error): void {
+    storage.findCache(queryKey[0])?.deleteEntry(hashKey(queryKey));
+    queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: 'error', error });
+  }
+
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated') return;
     const { query, action } = event;
@@ -75,9 +84,10 @@ export function createQueryClient(storage: DeviceStorage): QueryClient {
       const data: unknown = query.meta?.isPaged ? selectFirstPage(action.data) : action.data;
       cache?.writeEntry(query.queryHash, { data, updatedAt: query.state.dataUpdatedAt });
     } else if (action.type === 'error' && hasStatus(action.error, 401, 403, 404)) {
-      // Refused or withdrawn data must not come back from the cache.
-      cache?.deleteEntry(query.queryHash);
-      query.setState({ data: undefined });
+      dropData(query.queryKey, action.error);
+      if (hasErrorCode(action.error, 'holder_service_unavailable')) {
+        for (const name of HOLDER_RESOURCES) dropData([query.queryKey[0], name], action.error);
+      }
     }
   });
   return queryClient;

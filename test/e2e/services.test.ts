@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import {
   chooseOption,
   confirmDialog,
+  disconnectApi,
   expectNoText,
   expectText,
   fillField,
@@ -58,6 +59,20 @@ test('a shortcut can be moved without dragging', async ({ page, member }) => {
 });
 
 test.describe('holder e-service', () => {
+  test('a 403 on the registrations also drops cached payments', async ({ page, backend, member }) => {
+    await seedDividend(backend, member);
+    await page.goto('/holder?segment=payments');
+    await expectText(page, '฿90,000.00');
+    await backend.putRecords('members', [
+      { memberId: member.memberId, email: member.email, holderServicesEnabled: false },
+    ]);
+    await page.goto('/holder?segment=registrations');
+    await expectText(page, 'Service unavailable for this account');
+    await disconnectApi(page, backend);
+    await page.goto('/dividend-tax');
+    await expectText(page, /We could not reach the server/);
+  });
+
   test('a 403 replaces cached payments', async ({ page, backend, member }) => {
     await seedDividend(backend, member);
     await page.goto('/holder?segment=payments');
