@@ -25,21 +25,27 @@ export function useScreenRefresh(): ScreenRefresh {
   return { isRefreshing, refreshScreen };
 }
 
-/** Returns the time of the oldest data on screen that could not be refreshed, or null if all is current. */
-export function useStaleSince(): number | null {
+function isScreenContent(query: Query): boolean {
+  return !query.meta?.isBackground && query.isActive();
+}
+
+/** Derives a primitive value from the queries whose data is the focused screen's content. */
+export function useScreenQueries<Value extends string | number | null>(
+  selectValue: (queries: Query[]) => Value,
+): Value {
   const queryCache = useServices().queryClient.getQueryCache();
-  const isOnline = useIsOnline();
   const subscribe = useCallback(
     (onChange: () => void) => queryCache.subscribe(notifyManager.batchCalls(onChange)),
     [queryCache],
   );
+  return useSyncExternalStore(subscribe, () => selectValue(queryCache.getAll().filter(isScreenContent)));
+}
 
-  function isOutdated({ state, meta }: Query): boolean {
-    return state.data !== undefined && !meta?.isBackground && (!isOnline || state.error !== null);
-  }
-
-  return useSyncExternalStore(subscribe, () => {
-    const outdatedQueries = queryCache.getAll().filter((query) => isOutdated(query) && query.isActive());
+/** Returns the time of the oldest data on screen that could not be refreshed, or null if all is current. */
+export function useStaleSince(): number | null {
+  const isOnline = useIsOnline();
+  return useScreenQueries((queries) => {
+    const outdatedQueries = queries.filter(({ state }) => state.data !== undefined && (!isOnline || state.error));
     return outdatedQueries.length > 0 ? Math.min(...outdatedQueries.map(({ state }) => state.dataUpdatedAt)) : null;
   });
 }

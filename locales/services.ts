@@ -150,6 +150,10 @@ export const servicesMessages = {
     },
     refusals: {
       noPrice: { en: 'This security has no price to trade at.', th: 'หลักทรัพย์นี้ยังไม่มีราคาสำหรับซื้อขาย' },
+      outdatedPrice: {
+        en: 'The price may have changed. Connect and refresh to place an order.',
+        th: 'ราคาอาจเปลี่ยนไปแล้ว กรุณาเชื่อมต่อและโหลดราคาใหม่ก่อนส่งคำสั่ง',
+      },
       halted: { en: 'Trading in this security is halted.', th: 'หลักทรัพย์นี้ถูกหยุดการซื้อขาย' },
       invalidBuyQuantity: { en: 'Buy in multiples of {{lot}} shares.', th: 'ต้องซื้อเป็นจำนวนทวีคูณของ {{lot}} หุ้น' },
       invalidSellQuantity: {

@@ -125,3 +125,25 @@ test('a profile edit in airplane mode is refused with a toast', async ({ page, c
   await page.getByLabel('Display name').click({ force: true });
   await expectText(page, /You are offline/);
 });
+
+test.describe('a demo order at a cached price, while the market is open,', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/demo/order/AAA');
+    await expect(findButton(page, 'Buy AAA')).toBeEnabled();
+  });
+
+  test('is refused offline', async ({ page, backend }) => {
+    await disconnectApi(page, backend);
+    await page.reload();
+    await expectText(page, /^The price may have changed/);
+    await expect(findButton(page, 'Buy AAA')).toBeDisabled();
+  });
+
+  for (const path of ['/quotes', '/news']) {
+    test(`waits for ${path}`, async ({ page }) => {
+      await page.route(`**${path}?*`, () => undefined);
+      await page.reload();
+      await expect(findButton(page, 'Buy AAA')).toBeDisabled();
+    });
+  }
+});
