@@ -20,6 +20,7 @@ import {
 } from '@tonkla/domain/tradingCalendar';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { hasStatus } from '@/api/apiError';
 import {
   fetchHistory,
   fetchMarketStat,
@@ -32,6 +33,7 @@ import {
 
 import { usePagedResource, type ListResource } from './usePagedResource';
 import { useResource, type Resource } from './useResource';
+import { useWatchlist } from './useWatchlist';
 
 /** The server keeps one intraday point a minute. */
 const CHART_POLL_INTERVAL_MS = 60_000;
@@ -103,8 +105,11 @@ export function useChartHistory(
   return { range, history: useHistory(symbol, range) };
 }
 
+/** A followed security that was never opened is known from the watchlist. */
 export function useSecurity(symbol: string): Resource<Security> {
-  return useResource({ key: ['security', symbol], fetchData: (http) => fetchSecurity(http, symbol) });
+  const security = useResource({ key: ['security', symbol], fetchData: (http) => fetchSecurity(http, symbol) });
+  const followedSecurity = useWatchlist().data?.find((item) => item.symbol === symbol);
+  return security.data || hasStatus(security.error, 404) ? security : { ...security, data: followedSecurity };
 }
 
 export function useSectors(): Resource<Sector[]> {

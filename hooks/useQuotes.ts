@@ -5,16 +5,16 @@ import { useEffect, useState } from 'react';
 
 import type { HttpClient } from '@/api/httpClient';
 import { fetchQuotes } from '@/api/market';
+import { useServices } from '@/services/context';
+import { readQuotes, writeQuotes, type QuotesBySymbol } from '@/services/quoteCache';
 import { splitIntoChunks } from '@/utils/chunks';
 
 import { useQuotePolling } from './useMarket';
-import { mapResource, useQueryOptionsBuilder, useResource, type Resource } from './useResource';
+import { mapResource, useQueryOptionsBuilder, useResource, type Resource, type ResourceOptions } from './useResource';
+import { useOwnerId } from './useSession';
 
 /** A long list polls its quotes in fixed chunks, so that scrolling reuses the same requests and cache entries. */
 const ROWS_PER_CHUNK = 12;
-
-/** Null marks a symbol that was requested but has no quote. */
-export type QuotesBySymbol = Partial<Record<string, Quote | null>>;
 
 async function fetchQuotesBySymbol(http: HttpClient, symbols: string[]): Promise<QuotesBySymbol> {
   const responses = await Promise.all(
@@ -25,21 +25,40 @@ async function fetchQuotesBySymbol(http: HttpClient, symbols: string[]): Promise
   return quotes;
 }
 
-/** The cache entry is named by `listName`, so the known prices stay on screen when `symbols` changes offline. */
-export function useQuotes(listName: string, symbols: string[]): Resource<QuotesBySymbol> {
-  const quotes = useResource({
-    key: ['quotes', listName],
-    fetchData: (http) => fetchQuotesBySymbol(http, symbols),
-    enabled: symbols.length > 0,
-    ...useQuotePolling<QuotesBySymbol>(),
+/** Returns a function that gives the options to poll `symbols`, starting from their last known quotes. */
+function useQuoteOptionsBuilder(): (symbols: string[]) => Omit<ResourceOptions<QuotesBySymbol>, 'key'> {
+  const { storage } = useServices();
+  const ownerId = useOwnerId();
+  const polling = useQuotePolling<QuotesBySymbol>();
+
+  return (symbols) => ({
+    ...polling,
+    async fetchData(http) {
+      const quotes = await fetchQuotesBySymbol(http, symbols);
+      writeQuotes(storage.findCache(ownerId), quotes);
+      return quotes;
+    },
+    initialData: () => readQuotes(storage.findCache(ownerId), symbols)?.quotes,
+    initialDataUpdatedAt: () => readQuotes(storage.findCache(ownerId), symbols)?.updatedAt,
+    meta: { isTransient: true },
   });
+}
+
+/** The query is named by `listName`, so the known prices stay on screen when `symbols` changes. */
+export function useQuotes(listName: string, symbols: string[]): Resource<QuotesBySymbol> {
+  const cache = useServices().storage.findCache(useOwnerId());
+  const buildQuoteOptions = useQuoteOptionsBuilder();
+  const quotes = useResource({ ...buildQuoteOptions(symbols), key: ['quotes', listName], enabled: symbols.length > 0 });
 
   const { data, refetch } = quotes;
-  const addedSymbols = data ? symbols.filter((symbol) => data[symbol] === undefined).join() : '';
+  const addedSymbols = data ? symbols.filter((symbol) => data[symbol] === undefined) : [];
+  const addedSymbolsKey = addedSymbols.join();
   useEffect(() => {
-    if (addedSymbols) refetch();
-  }, [addedSymbols, refetch]);
-  return quotes;
+    if (addedSymbolsKey) refetch();
+  }, [addedSymbolsKey, refetch]);
+
+  const addedQuotes = readQuotes(cache, addedSymbols)?.quotes;
+  return addedQuotes ? { ...quotes, data: { ...data, ...addedQuotes } } : quotes;
 }
 
 export function useQuote(symbol: string): Resource<Quote | null> {
@@ -54,7 +73,7 @@ interface VisibleQuotes {
 /** Polls the quotes of the rows in view. The neighbouring chunks show what is cached. */
 export function useVisibleQuotes(symbols: string[]): VisibleQuotes {
   const buildQueryOptions = useQueryOptionsBuilder();
-  const polling = useQuotePolling<QuotesBySymbol>();
+  const buildQuoteOptions = useQuoteOptionsBuilder();
   const [firstChunkIndex, setFirstChunkIndex] = useState(0);
   const [lastChunkIndex, setLastChunkIndex] = useState(0);
 
@@ -62,12 +81,7 @@ export function useVisibleQuotes(symbols: string[]): VisibleQuotes {
     queries: splitIntoChunks(symbols, ROWS_PER_CHUNK).flatMap((chunk, index) => {
       if (index < firstChunkIndex - 1 || index > lastChunkIndex + 1) return [];
       const isVisible = index >= firstChunkIndex && index <= lastChunkIndex;
-      return buildQueryOptions({
-        key: ['quotes', chunk],
-        fetchData: (http) => fetchQuotesBySymbol(http, chunk),
-        enabled: isVisible,
-        ...polling,
-      });
+      return buildQueryOptions({ ...buildQuoteOptions(chunk), key: ['quotes', chunk], enabled: isVisible });
     }),
   });
 

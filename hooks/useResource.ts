@@ -16,7 +16,7 @@ export interface Resource<Data> {
 
 export interface ResourceOptions<Data> extends Pick<
   UseQueryOptions<Data>,
-  'staleTime' | 'gcTime' | 'refetchInterval' | 'meta'
+  'staleTime' | 'gcTime' | 'refetchInterval' | 'meta' | 'initialData' | 'initialDataUpdatedAt'
 > {
   key: QueryKey;
   fetchData(http: HttpClient): Promise<Data>;
@@ -31,8 +31,8 @@ export function useQueryOptionsBuilder(): <Data>(options: ResourceOptions<Data>)
   const isFocused = useIsFocused();
 
   return ({ key, fetchData, enabled = true, ...queryOptions }) => ({
-    ...queryOptions,
     ...createCachedQueryOptions(storage, ownerId, key),
+    ...queryOptions,
     queryFn: () => fetchData(http),
     enabled: enabled && isFocused,
   });

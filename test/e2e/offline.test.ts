@@ -10,7 +10,14 @@ import {
   tapButton,
 } from './support/app';
 import { test } from './support/fixtures';
-import { getFollowedSymbols, grantConsent, seedFxRates, seedHoldings, seedMarket } from './support/records';
+import {
+  followSymbol,
+  getFollowedSymbols,
+  grantConsent,
+  seedFxRates,
+  seedHoldings,
+  seedMarket,
+} from './support/records';
 
 test.beforeEach(({ backend }) => seedMarket(backend));
 
@@ -146,4 +153,25 @@ test.describe('a demo order at a cached price, while the market is open,', () =>
       await expect(findButton(page, 'Buy AAA')).toBeDisabled();
     });
   }
+});
+
+test.describe('a price that was seen only on Me', () => {
+  test.beforeEach(async ({ page, backend, member }) => {
+    await followSymbol(member, 'AAA');
+    await page.goto('/me');
+    await expect(findPriceRow(page, 'AAA')).toContainText('50.00');
+    await disconnectApi(page, backend);
+  });
+
+  test('shows offline in the whole watchlist', async ({ page }) => {
+    await page.goto('/me/watchlist');
+    await expectText(page, /^Last updated/);
+    await expect(findPriceRow(page, 'AAA')).toContainText('50.00');
+  });
+
+  test('shows offline on its security, with the star', async ({ page }) => {
+    await page.goto('/security/AAA');
+    await expectText(page, '50.00');
+    await expect(findButton(page, 'Unfollow AAA')).toBeVisible();
+  });
 });
