@@ -16,7 +16,7 @@ interface ActionOptions<Input, Result> {
 }
 
 export interface Action<Input = void, Result = void> {
-  /** Ignored while an earlier call is pending, so a double tap counts once. */
+  /** Ignored while an earlier call is pending, so a double tap counts once. `onSuccess` is skipped after an unmount. */
   run(input: Input, onSuccess?: (result: Result) => void): void;
   isPending: boolean;
   /** Lets a control show its new value before the server confirms it. */
@@ -39,11 +39,10 @@ export function useAction<Input = void, Result = void>({
   }
 
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: ({ input }: { input: Input; afterSuccess?: (result: Result) => void }) => send(http, input),
-    async onSuccess(result, { input, afterSuccess }) {
+    mutationFn: (input: Input) => send(http, input),
+    async onSuccess(result, input) {
       await onSuccess?.(result, input);
       await refreshResources();
-      afterSuccess?.(result);
     },
     onError(error) {
       (onError ?? showError)(error);
@@ -56,11 +55,11 @@ export function useAction<Input = void, Result = void>({
 
   return {
     isPending,
-    pendingInput: isPending ? variables.input : undefined,
+    pendingInput: isPending ? variables : undefined,
     run(input, afterSuccess) {
       if (isRunning.current) return;
       isRunning.current = true;
-      mutate({ input, afterSuccess });
+      mutate(input, { onSuccess: (result) => afterSuccess?.(result) });
     },
   };
 }

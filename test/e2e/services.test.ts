@@ -250,3 +250,17 @@ test('a price alert is pushed when the price gets there', async ({ page, backend
   await expectText(page, 'AAA rose to your target of 55.00. Last price: 55.25');
   expect(await member.callApi('GET', '/me/price-alerts')).toMatchObject([{ triggeredAt: expect.any(String) }]);
 });
+
+test('a price alert that is saved after its form closed opens nothing', async ({ page, member }) => {
+  await page.goto('/security/AAA');
+  await tapButton(page, 'Price alert');
+  await fillField(page, 'Target price', '55');
+  const heldRoute = new Promise((resolve) => page.route('**/me/price-alerts', resolve, { times: 1 }));
+  await tapButton(page, 'Set alert');
+  await tapButton(page, 'Back');
+  await expect(findButton(page, 'Follow AAA')).toBeVisible();
+  await Promise.all([page.waitForResponse('**/me/price-alerts'), (await heldRoute).continue()]);
+  expect(await member.callApi('GET', '/me/price-alerts')).toHaveLength(1);
+  await tapButton(page, 'Follow AAA');
+  await expect(page).toHaveURL(/security\/AAA/);
+});

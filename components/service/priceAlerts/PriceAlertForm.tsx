@@ -1,7 +1,7 @@
 import { isTargetReached } from '@tonkla/domain/priceAlerts';
 import type { Quote } from '@tonkla/domain/schemas/market';
 import { ALERT_DIRECTIONS, type AlertDirection } from '@tonkla/domain/schemas/priceAlerts';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,14 +20,19 @@ interface PriceAlertFormProps {
 
 export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const creation = useCreatePriceAlert();
   const [direction, setDirection] = useState<AlertDirection>('above');
   const [priceText, setPriceText] = useState('');
   const price = parseFieldNumber(priceText);
   const isAlreadyReached = price !== null && quote !== null && isTargetReached(direction, price, quote.last);
 
+  function showAlerts(): void {
+    if (navigation.isFocused()) router.replace('/price-alerts');
+  }
+
   function createAlert(): void {
-    if (price) creation.run({ symbol, direction, price: price.toNumber() }, () => router.replace('/price-alerts'));
+    if (price) creation.run({ symbol, direction, price: price.toNumber() }, showAlerts);
   }
 
   return (
