@@ -18,7 +18,7 @@ import { ignoreError } from '@/utils/ignoreError';
 
 import { useAction, type Action } from './useAction';
 import { useSignOut } from './useAuthFlow';
-import { useCacheWriter } from './useCacheWriter';
+import { useCacheUpdater, useCacheWriter } from './useCacheWriter';
 import { useIsOnline } from './useIsOnline';
 import { useMemberResource, type Resource } from './useResource';
 import { useOwnerId } from './useSession';
@@ -55,7 +55,12 @@ export function useDevices(): Resource<Device[]> {
 }
 
 export function useSignOutDevice(): Action<string> {
-  return useAction({ send: signOutDevice, invalidates: [DEVICES_KEY] });
+  const updateDevices = useCacheUpdater<Device[]>(DEVICES_KEY);
+  return useAction({
+    send: signOutDevice,
+    invalidates: [DEVICES_KEY],
+    onSuccess: (_result, id) => updateDevices((items) => items.filter((item) => item.id !== id)),
+  });
 }
 
 export function useDownloadData(): Action {
@@ -84,5 +89,10 @@ export function useRequestDeletion(): Action {
 }
 
 export function useWithdrawDeletion(): Action {
-  return useAction({ send: withdrawDeletionRequest, invalidates: [USER_KEY] });
+  const updateUser = useCacheUpdater<User>(USER_KEY);
+  return useAction({
+    send: withdrawDeletionRequest,
+    invalidates: [USER_KEY],
+    onSuccess: () => updateUser((user) => ({ ...user, deletionRequestedAt: null })),
+  });
 }

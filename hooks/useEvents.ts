@@ -6,6 +6,7 @@ import { cancelRegistration, fetchEvent, fetchEvents, fetchRegistrations, regist
 import { useServices } from '@/services/context';
 
 import { useAction, type Action } from './useAction';
+import { useCacheUpdater } from './useCacheWriter';
 import { useNotificationPrompt } from './useNotificationPermission';
 import { useNow } from './useNow';
 import { mapResource, useMemberResource, useResource, type Resource } from './useResource';
@@ -45,10 +46,17 @@ export function useRegister(eventId: string, onEventFull: () => void): Action<{ 
   const { t } = useTranslation();
   const { showToast, showError } = useServices();
   const askForNotifications = useNotificationPrompt();
+  const updateRegistrations = useCacheUpdater<Registration[]>(REGISTRATIONS_KEY);
   return useAction({
     send: (http, { waitlist }) => registerForEvent(http, eventId, waitlist),
     invalidates: [EVENTS_KEY, REGISTRATIONS_KEY],
-    onSuccess({ state }) {
+    onSuccess(registration) {
+      const { id, state } = registration;
+      updateRegistrations((items) =>
+        [registration, ...items.filter((item) => item.id !== id)].sort(
+          (left, right) => Date.parse(left.event.startsAt) - Date.parse(right.event.startsAt),
+        ),
+      );
       showToast({
         kind: 'success',
         title: t(state === 'waitlisted' ? 'events.joinedWaitlist' : 'events.seatConfirmed'),
@@ -60,5 +68,11 @@ export function useRegister(eventId: string, onEventFull: () => void): Action<{ 
 }
 
 export function useCancelRegistration(): Action<string> {
-  return useAction({ send: cancelRegistration, invalidates: [EVENTS_KEY, REGISTRATIONS_KEY] });
+  const updateRegistrations = useCacheUpdater<Registration[]>(REGISTRATIONS_KEY);
+  return useAction({
+    send: cancelRegistration,
+    invalidates: [EVENTS_KEY, REGISTRATIONS_KEY],
+    onSuccess: (_result, id) =>
+      updateRegistrations((items) => items.map((item) => (item.id === id ? { ...item, state: 'cancelled' } : item))),
+  });
 }

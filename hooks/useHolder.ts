@@ -4,6 +4,7 @@ import type { HolderRequest, Ticket } from '@tonkla/domain/schemas/tickets';
 import { createHolderRequest, fetchHolderRegistrations, fetchHolderRequests, fetchPayments } from '@/api/holder';
 
 import { useAction, type Action } from './useAction';
+import { useCacheUpdater } from './useCacheWriter';
 import { useMemberResource, type Resource } from './useResource';
 
 const REQUESTS_KEY = ['holderRequests'];
@@ -21,5 +22,11 @@ export function useHolderRequests(): Resource<Ticket[]> {
 }
 
 export function useCreateHolderRequest(): Action<HolderRequest, Ticket> {
-  return useAction({ send: createHolderRequest, invalidates: [REQUESTS_KEY] });
+  const updateTickets = useCacheUpdater<Ticket[]>(REQUESTS_KEY);
+  return useAction({
+    send: createHolderRequest,
+    invalidates: [REQUESTS_KEY],
+    onSuccess: (ticket) =>
+      updateTickets((items) => [ticket, ...items.filter((item) => item.reference !== ticket.reference)]),
+  });
 }

@@ -9,6 +9,7 @@ import {
 } from '@/api/notifications';
 
 import { useAction, type Action } from './useAction';
+import { useCacheWriter } from './useCacheWriter';
 import { usePagedResource, type ListResource } from './usePagedResource';
 import { useMemberResource, type Resource } from './useResource';
 import { useIsMember } from './useSession';
@@ -40,5 +41,10 @@ export function useNotificationPrefs(): Resource<NotificationPrefs> {
 }
 
 export function useSaveNotificationPrefs(): Action<NotificationPrefs, NotificationPrefs> {
-  return useAction({ send: saveNotificationPrefs, invalidates: [PREFS_KEY] });
+  const writeCache = useCacheWriter();
+  return useAction({
+    send: saveNotificationPrefs,
+    invalidates: [PREFS_KEY],
+    onSuccess: (prefs) => writeCache(PREFS_KEY, prefs),
+  });
 }

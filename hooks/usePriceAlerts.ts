@@ -3,6 +3,7 @@ import type { PriceAlert, PriceAlertRequest } from '@tonkla/domain/schemas/price
 import { createPriceAlert, deletePriceAlert, fetchPriceAlerts } from '@/api/priceAlerts';
 
 import { useAction, type Action } from './useAction';
+import { useCacheUpdater } from './useCacheWriter';
 import { useNotificationPrompt } from './useNotificationPermission';
 import { useMemberResource, type Resource } from './useResource';
 
@@ -13,9 +14,23 @@ export function usePriceAlerts(): Resource<PriceAlert[]> {
 }
 
 export function useCreatePriceAlert(): Action<PriceAlertRequest, PriceAlert> {
-  return useAction({ send: createPriceAlert, invalidates: [ALERTS_KEY], onSuccess: useNotificationPrompt() });
+  const askForNotifications = useNotificationPrompt();
+  const updateAlerts = useCacheUpdater<PriceAlert[]>(ALERTS_KEY);
+  return useAction({
+    send: createPriceAlert,
+    invalidates: [ALERTS_KEY],
+    onSuccess(alert) {
+      updateAlerts((items) => [alert, ...items.filter((item) => item.id !== alert.id)]);
+      askForNotifications();
+    },
+  });
 }
 
 export function useDeletePriceAlert(): Action<string> {
-  return useAction({ send: deletePriceAlert, invalidates: [ALERTS_KEY] });
+  const updateAlerts = useCacheUpdater<PriceAlert[]>(ALERTS_KEY);
+  return useAction({
+    send: deletePriceAlert,
+    invalidates: [ALERTS_KEY],
+    onSuccess: (_result, id) => updateAlerts((items) => items.filter((item) => item.id !== id)),
+  });
 }

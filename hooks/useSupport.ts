@@ -3,6 +3,7 @@ import type { SupportRequest, Ticket } from '@tonkla/domain/schemas/tickets';
 import { createSupportRequest, fetchSupportRequests } from '@/api/support';
 
 import { useAction, type Action } from './useAction';
+import { useCacheUpdater } from './useCacheWriter';
 import { useMemberResource, type Resource } from './useResource';
 
 const SUPPORT_KEY = ['supportRequests'];
@@ -12,5 +13,11 @@ export function useSupportRequests(): Resource<Ticket[]> {
 }
 
 export function useCreateSupportRequest(): Action<SupportRequest, Ticket> {
-  return useAction({ send: createSupportRequest, invalidates: [SUPPORT_KEY] });
+  const updateTickets = useCacheUpdater<Ticket[]>(SUPPORT_KEY);
+  return useAction({
+    send: createSupportRequest,
+    invalidates: [SUPPORT_KEY],
+    onSuccess: (ticket) =>
+      updateTickets((items) => [ticket, ...items.filter((item) => item.reference !== ticket.reference)]),
+  });
 }

@@ -6,7 +6,7 @@ import type { HttpClient } from '@/api/httpClient';
 import { fetchPortfolio, fetchWealthConsent, saveWealthConsent } from '@/api/wealth';
 
 import { useAction, type Action } from './useAction';
-import { useCacheWriter } from './useCacheWriter';
+import { useCacheEraser, useCacheWriter } from './useCacheWriter';
 import { useMemberResource, type Resource } from './useResource';
 
 const PORTFOLIO_KEY = ['portfolio'];
@@ -39,11 +39,14 @@ export function useIncome(): Resource<IncomeEntry[] | null> {
 
 export function useChangeConsent(): Action<boolean, WealthConsent> {
   const writeCache = useCacheWriter();
+  const eraseCache = useCacheEraser();
   return useAction({
     send: saveWealthConsent,
     invalidates: [PORTFOLIO_KEY, INCOME_KEY],
     async onSuccess({ granted }) {
-      if (!granted) await Promise.all([writeCache(PORTFOLIO_KEY, null), writeCache(INCOME_KEY, null)]);
+      // A cached null would show the consent screen again if the refresh failed.
+      if (granted) await Promise.all([eraseCache(PORTFOLIO_KEY), eraseCache(INCOME_KEY)]);
+      else await Promise.all([writeCache(PORTFOLIO_KEY, null), writeCache(INCOME_KEY, null)]);
     },
   });
 }

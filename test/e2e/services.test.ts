@@ -264,3 +264,27 @@ test('a price alert that is saved after its form closed opens nothing', async ({
   await tapButton(page, 'Follow AAA');
   await expect(page).toHaveURL(/security\/AAA/);
 });
+
+test.describe('when the refresh after a write fails', () => {
+  const failReads = (page, urlPattern) =>
+    page.route(urlPattern, (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()));
+
+  // Requesting the fixture signs the member in.
+  test.beforeEach(({ member }) => void member);
+
+  test('a registration still shows', async ({ page, backend }) => {
+    await seedEvent(backend);
+    await Promise.all([page.waitForResponse('**/me/registrations'), page.goto('/event/seminar')]);
+    await failReads(page, '**/me/registrations');
+    await tapButton(page, 'Register');
+    await expectText(page, 'Registered');
+  });
+
+  test('consent is not asked for again', async ({ page }) => {
+    await page.goto('/wealth');
+    await failReads(page, '**/me/holdings');
+    await tapButton(page, 'I consent');
+    await expectText(page, /We could not reach the server/);
+    await expect(findButton(page, 'I consent')).toBeHidden();
+  });
+});
