@@ -99,7 +99,7 @@ export const investmentsMessages = {
     estimate: { en: 'Estimate', th: 'ประมาณการ' },
     datePending: { en: 'pay date to be announced', th: 'รอประกาศวันจ่าย' },
     lastDayToBuy: { en: 'Last day to buy {{date}}', th: 'ซื้อได้ถึง {{date}}' },
-    empty: { en: 'Nothing has been paid or announced for this year.', th: 'ยังไม่มีรายได้หรือการประกาศจ่ายในปีนี้' },
+    empty: { en: 'Nothing has been paid or announced for the selected year.', th: 'ยังไม่มีรายได้หรือการประกาศจ่ายในปีที่เลือก' },
     note: {
       en: 'An estimate is the announced dividend on the units you hold now, less {{rate}}% tax.',
       th: 'ประมาณการจากเงินปันผลที่ประกาศและจำนวนที่คุณถือครองขณะนี้ หลังหักภาษี {{rate}}%',
@@ -114,23 +114,32 @@ export const investmentsMessages = {
     total: { en: 'Total', th: 'รวม' },
     bySecurity: { en: 'By security', th: 'แยกตามหลักทรัพย์' },
     unknownRate: { en: 'Rate unknown: no credit', th: 'ไม่ทราบอัตราภาษี จึงไม่มีเครดิต' },
-    question: { en: 'Should you declare them?', th: 'ควรนำไปยื่นภาษีหรือไม่?' },
+    question: { en: 'Should you include them in your tax return?', th: 'ควรนำเงินปันผลไปรวมคำนวณภาษีหรือไม่?' },
     otherIncome: { en: 'Your other net income that year', th: 'เงินได้สุทธิอื่นของคุณในปีนั้น' },
     otherIncomeHint: {
       en: 'After expenses and allowances. It never leaves this phone.',
       th: 'หลังหักค่าใช้จ่ายและค่าลดหย่อน ข้อมูลนี้จะไม่ถูกส่งออกจากเครื่อง',
     },
     verdicts: {
-      up: { en: 'Declaring brings back about {{amount}}.', th: 'หากยื่นภาษี คุณจะได้คืนประมาณ {{amount}}' },
-      down: { en: 'Declaring would cost about {{amount}} more.', th: 'หากยื่นภาษี คุณจะต้องจ่ายเพิ่มประมาณ {{amount}}' },
-      neutral: { en: 'Declaring makes no difference.', th: 'ยื่นหรือไม่ยื่นก็ได้ผลเท่ากัน' },
+      up: {
+        en: 'Including the dividends in your return brings back about {{amount}}.',
+        th: 'หากนำเงินปันผลไปรวมคำนวณภาษี คุณจะได้คืนประมาณ {{amount}}',
+      },
+      down: {
+        en: 'Including the dividends in your return would cost about {{amount}} more.',
+        th: 'หากนำเงินปันผลไปรวมคำนวณภาษี คุณจะต้องจ่ายเพิ่มประมาณ {{amount}}',
+      },
+      neutral: {
+        en: 'Including the dividends in your return makes no difference.',
+        th: 'จะนำเงินปันผลไปรวมคำนวณภาษีหรือไม่ก็ได้ผลเท่ากัน',
+      },
     },
     exportPdf: { en: 'Export PDF', th: 'ส่งออก PDF' },
     exportCsv: { en: 'Export CSV', th: 'ส่งออก CSV' },
     reportTitle: { en: 'Dividend tax summary {{year}}', th: 'สรุปภาษีเงินปันผล ปี {{year}}' },
     disclaimer: {
-      en: 'This is an estimate for a Thai resident who declares all of the year’s dividends, using the {{year}} tax bands. File from your withholding tax certificates.',
-      th: 'เป็นประมาณการสำหรับผู้มีถิ่นที่อยู่ในไทยที่นำเงินปันผลทั้งปีไปยื่นภาษี ตามอัตราภาษีปี {{year}} โปรดใช้หนังสือรับรองการหักภาษี ณ ที่จ่ายในการยื่นจริง',
+      en: 'This is an estimate for a Thai resident who includes all of the year’s dividends in their return, using the {{year}} tax bands. File from your withholding tax certificates.',
+      th: 'เป็นประมาณการสำหรับผู้มีถิ่นที่อยู่ในไทยที่นำเงินปันผลทั้งปีไปรวมคำนวณภาษี ตามอัตราภาษีปี {{year}} โปรดใช้หนังสือรับรองการหักภาษี ณ ที่จ่ายในการยื่นจริง',
     },
     empty: { en: 'Your summary appears after your first dividend is paid.', th: 'สรุปภาษีจะแสดงเมื่อคุณได้รับเงินปันผลครั้งแรก' },
   },

@@ -16,7 +16,7 @@ export const marketMessages = {
     phases: {
       beforeOpen: { en: 'Opens later today', th: 'ยังไม่เปิดตลาด' },
       open: { en: 'Market open', th: 'ตลาดเปิด' },
-      intermission: { en: 'Intermission', th: 'พักการซื้อขาย' },
+      intermission: { en: 'Intermission', th: 'พักกลางวัน' },
       closed: { en: 'Market closed', th: 'ตลาดปิด' },
       holiday: { en: 'Closed today', th: 'วันหยุดทำการ' },
     },
@@ -138,35 +138,35 @@ export const marketMessages = {
         name: { en: 'Dividend', th: 'เงินปันผล' },
         meaning: {
           en: 'If you buy on or after this day, you do not get the dividend.',
-          th: 'ผู้ซื้อตั้งแต่วันนี้เป็นต้นไปจะไม่ได้รับเงินปันผล',
+          th: 'ผู้ซื้อตั้งแต่วันที่ขึ้นเครื่องหมายเป็นต้นไปจะไม่ได้รับเงินปันผล',
         },
       },
       XR: {
         name: { en: 'Rights offering', th: 'สิทธิจองซื้อหุ้นเพิ่มทุน' },
         meaning: {
           en: 'If you buy on or after this day, you cannot subscribe for the new shares.',
-          th: 'ผู้ซื้อตั้งแต่วันนี้เป็นต้นไปจะไม่ได้สิทธิจองซื้อหุ้นใหม่',
+          th: 'ผู้ซื้อตั้งแต่วันที่ขึ้นเครื่องหมายเป็นต้นไปจะไม่ได้สิทธิจองซื้อหุ้นใหม่',
         },
       },
       XM: {
         name: { en: 'Shareholders’ meeting', th: 'ประชุมผู้ถือหุ้น' },
         meaning: {
           en: 'If you buy on or after this day, you cannot vote at the meeting.',
-          th: 'ผู้ซื้อตั้งแต่วันนี้เป็นต้นไปจะไม่ได้สิทธิเข้าประชุม',
+          th: 'ผู้ซื้อตั้งแต่วันที่ขึ้นเครื่องหมายเป็นต้นไปจะไม่ได้สิทธิเข้าประชุม',
         },
       },
       XW: {
         name: { en: 'Warrants', th: 'ใบสำคัญแสดงสิทธิ' },
         meaning: {
           en: 'If you buy on or after this day, you do not get the warrants.',
-          th: 'ผู้ซื้อตั้งแต่วันนี้เป็นต้นไปจะไม่ได้รับใบสำคัญแสดงสิทธิ',
+          th: 'ผู้ซื้อตั้งแต่วันที่ขึ้นเครื่องหมายเป็นต้นไปจะไม่ได้รับใบสำคัญแสดงสิทธิ',
         },
       },
       XN: {
         name: { en: 'Capital return', th: 'เงินคืนทุน' },
         meaning: {
           en: 'If you buy on or after this day, you do not get the returned capital.',
-          th: 'ผู้ซื้อตั้งแต่วันนี้เป็นต้นไปจะไม่ได้รับเงินคืนจากการลดทุน',
+          th: 'ผู้ซื้อตั้งแต่วันที่ขึ้นเครื่องหมายเป็นต้นไปจะไม่ได้รับเงินคืนจากการลดทุน',
         },
       },
       split: {

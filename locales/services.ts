@@ -63,7 +63,7 @@ export const servicesMessages = {
     statuses: {
       full: { en: 'Full · waitlist open', th: 'เต็มแล้ว · เปิดรายชื่อสำรอง' },
       closed: { en: 'Registration closed', th: 'ปิดรับลงทะเบียน' },
-      cancelled: { en: 'Event cancelled', th: 'ยกเลิกกิจกรรม' },
+      cancelled: { en: 'Event cancelled', th: 'กิจกรรมถูกยกเลิก' },
     },
     states: {
       registered: { en: 'Registered', th: 'ลงทะเบียนแล้ว' },

@@ -22,7 +22,7 @@ Open **My Wealth** in Service and give your consent. The total adds up what each
 
 To get a dividend, buy before its **XD** date. The calendar in Market shows these dates, and we remind you the day before for securities that you follow.
 
-**Income calendar** shows what was paid and what is announced. **Dividend tax** estimates whether declaring your dividends brings money back.
+**Income calendar** shows what was paid and what is announced. **Dividend tax** estimates whether including your dividends in your tax return brings money back.
 
 ## Join a seminar
 
@@ -60,7 +60,7 @@ Write to us from **Support** in More. Our reply arrives under the bell.`,
 
 ต้องซื้อก่อนวันขึ้นเครื่องหมาย **XD** จึงจะได้รับเงินปันผล ดูวันดังกล่าวได้จากปฏิทินในเมนูตลาด และเราจะเตือนล่วงหน้า 1 วันสำหรับหลักทรัพย์ที่คุณติดตาม
 
-**ปฏิทินรายได้** แสดงเงินที่ได้รับแล้วและที่ประกาศจ่าย ส่วน **ภาษีเงินปันผล** ช่วยประมาณว่าการยื่นภาษีจะได้เงินคืนหรือไม่
+**ปฏิทินรายได้** แสดงเงินที่ได้รับแล้วและที่ประกาศจ่าย ส่วน **ภาษีเงินปันผล** ช่วยประมาณว่าการนำเงินปันผลไปรวมคำนวณภาษีจะได้เงินคืนหรือไม่
 
 ## เข้าร่วมสัมมนา
 

@@ -215,7 +215,7 @@ test.describe('the dividend tax summary', () => {
     page.on('request', (request) => requestTexts.push(`${request.url()} ${request.postData()}`));
     await page.goto('/dividend-tax');
     await fillField(page, 'Your other net income that year', '400,000');
-    await expectText(page, 'Declaring brings back about ฿21,250.00.');
+    await expectText(page, 'Including the dividends in your return brings back about ฿21,250.00.');
     expect(requestTexts.join()).not.toMatch(/400,?000/);
   });
 
