@@ -1,6 +1,7 @@
 import type { PriceAlert, PriceAlertRequest } from '@tonkla/domain/schemas/priceAlerts';
 
 import { createPriceAlert, deletePriceAlert, fetchPriceAlerts } from '@/api/priceAlerts';
+import { useServices } from '@/services/context';
 
 import { useAction, type Action } from './useAction';
 import { useCacheUpdater } from './useCacheWriter';
@@ -14,6 +15,7 @@ export function usePriceAlerts(): Resource<PriceAlert[]> {
 }
 
 export function useCreatePriceAlert(): Action<PriceAlertRequest, PriceAlert> {
+  const { push } = useServices().platform;
   const askForNotifications = useNotificationPrompt();
   const updateAlerts = useCacheUpdater<PriceAlert[]>(ALERTS_KEY);
   return useAction({
@@ -21,7 +23,7 @@ export function useCreatePriceAlert(): Action<PriceAlertRequest, PriceAlert> {
     invalidates: [ALERTS_KEY],
     onSuccess(alert) {
       updateAlerts((items) => [alert, ...items.filter((item) => item.id !== alert.id)]);
-      askForNotifications();
+      if (push) askForNotifications();
     },
   });
 }

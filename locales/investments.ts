@@ -157,6 +157,10 @@ export const investmentsMessages = {
     },
     target: { en: 'Target price', th: 'ราคาเป้าหมาย' },
     firesOnce: { en: 'We notify you once, when the price gets there.', th: 'เราจะแจ้งเตือนครั้งเดียวเมื่อราคาถึงเป้าหมาย' },
+    appearsInInbox: {
+      en: 'When the price gets there, the alert appears once under the bell in the app.',
+      th: 'เมื่อราคาถึงเป้าหมาย รายการเตือนจะแสดงครั้งเดียวที่ไอคอนกระดิ่งในแอป',
+    },
     alreadyReached: {
       above: { en: 'Choose a target above the last price.', th: 'กรุณาตั้งเป้าหมายให้สูงกว่าราคาล่าสุด' },
       below: { en: 'Choose a target below the last price.', th: 'กรุณาตั้งเป้าหมายให้ต่ำกว่าราคาล่าสุด' },

@@ -23,7 +23,7 @@ export const servicesMessages = {
     },
     priceAlerts: {
       name: { en: 'Price alerts', th: 'เตือนราคา' },
-      summary: { en: 'Know when a price is reached', th: 'รู้ทันทีเมื่อราคาถึงเป้าหมาย' },
+      summary: { en: 'Know when a price is reached', th: 'ติดตามว่าราคาถึงเป้าหมายเมื่อใด' },
     },
     events: {
       name: { en: 'Events', th: 'กิจกรรม' },

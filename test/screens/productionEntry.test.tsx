@@ -96,3 +96,9 @@ test('a reinstall does not resume the sign-in that the Keychain kept', async () 
   launchApp();
   expect(await screen.findByText('Sign in with member account')).toBeOnTheScreen();
 });
+
+test('without a push gateway, a price alert points to the bell', async () => {
+  await launchAndSignIn();
+  act(() => router.push('/security/NAVAB/alert'));
+  expect(await screen.findByText(/appears once under the bell/)).toBeOnTheScreen();
+});

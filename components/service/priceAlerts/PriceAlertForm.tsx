@@ -12,6 +12,7 @@ import NumberField, { parseFieldNumber } from '@/components/ui/NumberField';
 import OnlineButton from '@/components/ui/OnlineButton';
 import Toggle from '@/components/ui/Toggle';
 import { useCreatePriceAlert } from '@/hooks/usePriceAlerts';
+import { useServices } from '@/services/context';
 
 interface PriceAlertFormProps {
   symbol: string;
@@ -20,6 +21,7 @@ interface PriceAlertFormProps {
 
 export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
   const { t } = useTranslation();
+  const { push } = useServices().platform;
   const navigation = useNavigation();
   const creation = useCreatePriceAlert();
   const [direction, setDirection] = useState<AlertDirection>('above');
@@ -48,7 +50,7 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
       <NumberField
         label={t('priceAlerts.target')}
         unit={t('units.baht')}
-        hint={t('priceAlerts.firesOnce')}
+        hint={t(push ? 'priceAlerts.firesOnce' : 'priceAlerts.appearsInInbox')}
         value={priceText}
         onChangeText={setPriceText}
       />
