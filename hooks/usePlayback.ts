@@ -36,6 +36,7 @@ export function usePlayback({ url, startPositionSec, onPosition, onEnd }: Playba
   const latestPosition = useRef(startPositionSec);
   const savedPosition = useRef(startPositionSec);
   const hasStarted = useRef(false);
+  const isEndDeferred = useRef(false);
 
   function savePosition(): void {
     if (latestPosition.current === savedPosition.current) return;
@@ -52,8 +53,18 @@ export function usePlayback({ url, startPositionSec, onPosition, onEnd }: Playba
   useEventListener(player, 'playToEnd', () => {
     latestPosition.current = 0;
     savedPosition.current = 0;
-    onEnd();
+    // `onEnd` may replace the player, which Android's full-screen activity still holds.
+    if (fullscreen.isActive) isEndDeferred.current = true;
+    else onEnd();
   });
+
+  const reportDeferredEnd = useEffectEvent(() => {
+    if (isEndDeferred.current) onEnd();
+    isEndDeferred.current = false;
+  });
+  useEffect(() => {
+    if (fullscreen.isActive) return () => reportDeferredEnd();
+  }, [fullscreen.isActive]);
 
   useEffect(() => {
     if (!isFocused || isLocked) {

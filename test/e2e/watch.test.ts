@@ -161,3 +161,22 @@ test.describe('a course that was marked as done', () => {
     await pollProgress(member).toMatchObject([{ ...progress, done: false }]);
   });
 });
+
+test('a running video plays on when the connection drops', async ({ page, context }) => {
+  await openContent(page, 'clip');
+  await expectPlaybackPast(page, 0.5);
+  await context.setOffline(true);
+  await expectText(page, /^Last updated/);
+  await expectPlaybackPast(page, (await getVideoTime(page)) + 1);
+});
+
+test('a lesson that ends in full screen moves on when full screen closes', async ({ page }) => {
+  await openContent(page, 'course');
+  const video = page.locator('video');
+  await expectPlaybackPast(page, 0);
+  await video.evaluate((element) => element.requestFullscreen());
+  await seekVideo(page, DURATION_SEC - 1);
+  await expect(video).toHaveJSProperty('ended', true);
+  await page.evaluate(() => document.exitFullscreen());
+  await expectText(page, '1 of 2 lessons');
+});

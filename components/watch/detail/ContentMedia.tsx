@@ -36,8 +36,14 @@ export default function ContentMedia({ content, lesson, progressState }: Content
   const streamState = getStreamState(content, now);
   const poster = <Thumbnail url={content.thumbnailUrl} icon={CONTENT_ICONS[content.type]} style={styles.poster} />;
 
+  // Being offline keeps a player from starting. One that has started plays on from its buffer.
+  const playerKey = `${lesson?.id}:${attemptCount}`;
+  const [startedPlayerKey, setStartedPlayerKey] = useState<string>();
+  const hasStarted = startedPlayerKey === playerKey;
+  if (isOnline && streamState !== 'upcoming' && !hasStarted) setStartedPlayerKey(playerKey);
+
   if (content.type === 'article' || !url) return content.thumbnailUrl !== null && poster;
-  if (streamState === 'upcoming' || !isOnline) {
+  if (streamState === 'upcoming' || !hasStarted) {
     return (
       <Column gap="md">
         {poster}
@@ -67,7 +73,7 @@ export default function ContentMedia({ content, lesson, progressState }: Content
 
   return (
     <VideoPlayer
-      key={`${lesson?.id}:${attemptCount}`}
+      key={playerKey}
       url={url}
       startPositionSec={streamState === 'live' ? 0 : progress.positionSec}
       onPosition={savePosition}

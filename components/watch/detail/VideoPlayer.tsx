@@ -17,7 +17,8 @@ export default function VideoPlayer({ onRetry, ...playbackOptions }: VideoPlayer
   const { t } = useTranslation();
   const styles = useStyles();
   const { player, fullscreen, isPlaying, hasFailed } = usePlayback(playbackOptions);
-  if (hasFailed)
+  // The view must outlive its full-screen activity.
+  if (hasFailed && !fullscreen.isActive)
     return (
       <EmptyState
         icon="warning"
