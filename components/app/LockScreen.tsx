@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import Button from '@/components/ui/Button';
 import { useUnlockPrompt } from '@/hooks/useAppLock';
 import { useSignOut } from '@/hooks/useAuthFlow';
+import { useSystemBack } from '@/hooks/useSystemBack';
 
 import BrandedMessage from './BrandedMessage';
 
@@ -10,6 +12,13 @@ export default function LockScreen() {
   const { t } = useTranslation();
   const unlockApp = useUnlockPrompt();
   const signOut = useSignOut();
+
+  // Back must not reach the hidden screens.
+  useSystemBack(() => {
+    BackHandler.exitApp();
+    return true;
+  });
+
   return (
     <BrandedMessage title={t('privacy.lockedTitle')} message={t('privacy.lockedMessage')}>
       <Button label={t('privacy.unlock')} icon="unlock" onPress={unlockApp} />

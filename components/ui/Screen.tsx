@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSessionState } from '@/hooks/useSession';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { goBack } from '@/utils/navigation';
 
 import IconButton from './IconButton';
@@ -20,6 +23,15 @@ export interface ScreenProps {
 /** A pushed screen. */
 export default function Screen({ title, actions, isRefreshable, isMemberOnly, children }: ScreenProps) {
   const { t } = useTranslation();
+  const isLocked = useSessionState('isLocked');
+
+  // After a cold deep link the navigator has nothing to pop, and would close the app.
+  useSystemBack(() => {
+    if (isLocked || router.canGoBack()) return false;
+    goBack();
+    return true;
+  });
+
   const backButton = <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />;
   const buttons = (
     <>

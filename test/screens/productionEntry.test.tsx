@@ -4,7 +4,7 @@ import { getAllScheduledNotificationsAsync, getPermissionsAsync } from 'expo-not
 import { router } from 'expo-router';
 import { deleteItemAsync, getItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { SCREEN_PATHS } from '../support/screenPaths';
 import { launchApp } from './support/launchApp';
@@ -102,3 +102,12 @@ test('without a push gateway, a price alert points to the bell', async () => {
   act(() => router.push('/security/NAVAB/alert'));
   expect(await screen.findByText(/appears once under the bell/)).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Back leads to Me from a screen with nothing behind it', async () => {
+    await launchAndSignIn();
+    act(() => router.replace('/trading-info'));
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await screen.findByText('฿1,288,301.84')).toBeOnTheScreen();
+  });
+}
