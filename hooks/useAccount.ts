@@ -20,7 +20,7 @@ import { useAction, type Action } from './useAction';
 import { useSignOut } from './useAuthFlow';
 import { useCacheUpdater, useCacheWriter } from './useCacheWriter';
 import { useIsOnline } from './useIsOnline';
-import { useMemberResource, type Resource } from './useResource';
+import { useMemberResource, type Resource, type ResourceUsage } from './useResource';
 import { useOwnerId } from './useSession';
 import { useLanguage } from './useSettings';
 import { useSharing } from './useSharing';
@@ -28,8 +28,8 @@ import { useSharing } from './useSharing';
 const USER_KEY = ['user'];
 const DEVICES_KEY = ['devices'];
 
-export function useUser(): Resource<User> {
-  return useMemberResource({ key: USER_KEY, fetchData: fetchUser, meta: { isBackground: true } });
+export function useUser({ isBackground = true }: ResourceUsage = {}): Resource<User> {
+  return useMemberResource({ key: USER_KEY, fetchData: fetchUser, meta: { isBackground } });
 }
 
 export function useUpdateProfile(onError?: () => void): Action<ProfileUpdate, User> {

@@ -32,7 +32,7 @@ import {
 } from '@/api/market';
 
 import { usePagedResource, type ListResource } from './usePagedResource';
-import { useResource, type Resource } from './useResource';
+import { useResource, type Resource, type ResourceUsage } from './useResource';
 import { useWatchlist } from './useWatchlist';
 
 /** The server keeps one intraday point a minute. */
@@ -41,8 +41,8 @@ const MIN_QUOTE_AGE_MS = 2000;
 const SECURITIES_PAGE_SIZE = 120;
 const DEFAULT_CALENDAR: TradingCalendar = { sessions: DEFAULT_TRADING_SESSIONS, holidays: [] };
 
-export function useTradingSchedule(): Resource<TradingSchedule> {
-  return useResource({ key: ['tradingSchedule'], fetchData: fetchTradingSchedule, meta: { isBackground: true } });
+export function useTradingSchedule({ isBackground = true }: ResourceUsage = {}): Resource<TradingSchedule> {
+  return useResource({ key: ['tradingSchedule'], fetchData: fetchTradingSchedule, meta: { isBackground } });
 }
 
 export function useTradingCalendar(): TradingCalendar {

@@ -11,7 +11,7 @@ import {
 import { useAction, type Action } from './useAction';
 import { useCacheWriter } from './useCacheWriter';
 import { usePagedResource, type ListResource } from './usePagedResource';
-import { useMemberResource, type Resource } from './useResource';
+import { useMemberResource, type Resource, type ResourceUsage } from './useResource';
 import { useIsMember } from './useSession';
 
 const INBOX_KEY = ['inbox'];
@@ -36,8 +36,8 @@ export function useMarkRead(onError?: () => void): Action<MarkRead> {
   return useAction({ send: markRead, invalidates: [INBOX_KEY], onError });
 }
 
-export function useNotificationPrefs(): Resource<NotificationPrefs> {
-  return useMemberResource({ key: PREFS_KEY, fetchData: fetchNotificationPrefs, meta: { isBackground: true } });
+export function useNotificationPrefs({ isBackground = true }: ResourceUsage = {}): Resource<NotificationPrefs> {
+  return useMemberResource({ key: PREFS_KEY, fetchData: fetchNotificationPrefs, meta: { isBackground } });
 }
 
 export function useSaveNotificationPrefs(): Action<NotificationPrefs, NotificationPrefs> {

@@ -14,6 +14,11 @@ export interface Resource<Data> {
   refetch(): unknown;
 }
 
+/** For a resource that usually serves in the background. The screen whose content it is passes false. */
+export interface ResourceUsage {
+  isBackground?: boolean;
+}
+
 export interface ResourceOptions<Data> extends Pick<
   UseQueryOptions<Data>,
   'staleTime' | 'gcTime' | 'refetchInterval' | 'meta' | 'initialData' | 'initialDataUpdatedAt'

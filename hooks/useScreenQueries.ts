@@ -25,8 +25,9 @@ export function useScreenRefresh(): ScreenRefresh {
   return { isRefreshing, refreshScreen };
 }
 
+/** Goes by each observer, since one query can be both a screen's content and a background task's input. */
 function isScreenContent(query: Query): boolean {
-  return !query.meta?.isBackground && query.isActive();
+  return query.observers.some(({ options }) => options.enabled !== false && !options.meta?.isBackground);
 }
 
 /** Derives a primitive value from the queries whose data is the focused screen's content. */

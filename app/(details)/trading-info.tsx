@@ -7,7 +7,7 @@ import { useTradingSchedule } from '@/hooks/useMarket';
 export default function TradingInfoScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('tradingInfo.title')} query={useTradingSchedule()}>
+    <QueryScreen title={t('tradingInfo.title')} query={useTradingSchedule({ isBackground: false })}>
       {(schedule) => <TradingInformation schedule={schedule} />}
     </QueryScreen>
   );

@@ -175,3 +175,11 @@ test.describe('a price that was seen only on Me', () => {
     await expect(findButton(page, 'Unfollow AAA')).toBeVisible();
   });
 });
+
+test('a cached profile gets the banner', async ({ page, backend, member }) => {
+  await page.goto('/more/profile');
+  await expectText(page, member.email);
+  await disconnectApi(page, backend);
+  await page.reload();
+  await expectText(page, /^Last updated/);
+});

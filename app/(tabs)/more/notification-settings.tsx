@@ -7,7 +7,7 @@ import { useNotificationPrefs } from '@/hooks/useNotifications';
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('notifications.settings')} query={useNotificationPrefs()} isMemberOnly>
+    <QueryScreen title={t('notifications.settings')} query={useNotificationPrefs({ isBackground: false })} isMemberOnly>
       {(prefs) => <NotificationSettings prefs={prefs} />}
     </QueryScreen>
   );

@@ -7,7 +7,7 @@ import { useUser } from '@/hooks/useAccount';
 export default function ProfileScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('profile.title')} query={useUser()} isMemberOnly>
+    <QueryScreen title={t('profile.title')} query={useUser({ isBackground: false })} isMemberOnly>
       {(user) => <ProfileForm user={user} />}
     </QueryScreen>
   );
