@@ -54,9 +54,10 @@ export function useSignInFlow(): SignInFlow {
   });
 
   function continueAsVisitor(): void {
+    const { expiredUserId, isLastScreenPublic } = stores.session.getState();
     const wasVisitor = stores.settings.getState().hasChosenVisitor;
     stores.settings.setState({ hasChosenVisitor: true });
-    if (wasVisitor) goBack();
+    if (wasVisitor || (expiredUserId && isLastScreenPublic)) goBack();
     else returnToTab('/market');
   }
 

@@ -11,6 +11,8 @@ export interface SessionState {
   expiredUserId: string | null;
   /** The follow that led a visitor to Sign-in. */
   changeAfterSignIn: PendingChange | null;
+  /** Whether a visitor may see the screen that the member last had open. */
+  isLastScreenPublic?: boolean;
   isLockEnabled: boolean;
   isLocked: boolean;
 }

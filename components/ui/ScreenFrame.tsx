@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMember } from '@/hooks/useSession';
+import { useServices } from '@/services/context';
 import { makeStyles } from '@/utils/makeStyles';
 
 import EmptyState from './EmptyState';
@@ -25,6 +26,14 @@ export default function ScreenFrame({ header, hasTabBar, isMemberOnly, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMember = useIsMember();
+  const { session } = useServices().stores;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isMember) session.setState({ isLastScreenPublic: !isMemberOnly });
+    }, [isMember, isMemberOnly, session]),
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }]}>

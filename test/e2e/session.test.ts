@@ -183,9 +183,23 @@ test.describe('after a sign-in expired on a pushed screen', () => {
     await expect(findButton(page, 'Sign out')).toBeVisible();
   });
 
+  test('a visitor starts on Market', async ({ page }) => {
+    await tapButton(page, 'Continue as visitor');
+    await expect(page.getByRole('tab', { name: 'Market', selected: true })).toBeVisible();
+  });
+
   test('a member with a pending deletion is offered to withdraw it', async ({ page, backend, member }) => {
     await member.callApi('POST', '/me/deletion-request', {});
     await signInByMail(page, backend, member.email);
     await expect(findButton(page, 'Withdraw the request')).toBeVisible();
   });
+});
+
+test('continuing as a visitor after an expiry keeps a public tab', async ({ page, backend, member }) => {
+  await page.goto('/more');
+  await expectText(page, member.name);
+  await endBrowserSessions(backend);
+  await page.reload();
+  await tapButton(page, 'Continue as visitor');
+  await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
 });
