@@ -76,6 +76,10 @@ export const commonMessages = {
     expired: { en: 'Your session has ended. Sign in again to continue.', th: 'การเข้าสู่ระบบสิ้นสุดแล้ว กรุณาเข้าสู่ระบบอีกครั้ง' },
     signOut: { en: 'Sign out', th: 'ออกจากระบบ' },
     signOutTitle: { en: 'Sign out?', th: 'ออกจากระบบ?' },
+    signOutUnsentMessage: {
+      en: 'Some follows or learning progress have not reached your account yet, and may be lost. Your holdings and other personal data are removed from this phone.',
+      th: 'การติดตามหรือความคืบหน้าการเรียนบางรายการยังไม่ได้บันทึกลงบัญชีและอาจสูญหาย ข้อมูลหลักทรัพย์และข้อมูลส่วนบุคคลจะถูกลบออกจากเครื่องนี้',
+    },
     signOutMessage: {
       en: 'Your holdings and other personal data are removed from this phone.',
       th: 'ข้อมูลหลักทรัพย์และข้อมูลส่วนบุคคลจะถูกลบออกจากเครื่องนี้',

@@ -203,3 +203,14 @@ test('continuing as a visitor after an expiry keeps a public tab', async ({ page
   await tapButton(page, 'Continue as visitor');
   await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
 });
+
+test('signing out warns of an unsent follow', async ({ page, member }) => {
+  await page.goto('/security/AAA');
+  await page.route('**/me/watchlist', (route) => route.abort());
+  await tapButton(page, 'Follow AAA');
+  await tapButton(page, 'Back');
+  await expectText(page, member.name);
+  await openTab(page, 'More');
+  await tapButton(page, 'Sign out');
+  await expectText(page, /have not reached your account yet/);
+});
