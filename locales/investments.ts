@@ -161,6 +161,7 @@ export const investmentsMessages = {
       en: 'When the price gets there, the alert appears once under the bell in the app.',
       th: 'เมื่อราคาถึงเป้าหมาย รายการเตือนจะแสดงครั้งเดียวที่ไอคอนกระดิ่งในแอป',
     },
+    tooManyDecimals: { en: 'Use at most {{limit}} decimal places.', th: 'กรอกทศนิยมได้ไม่เกิน {{limit}} ตำแหน่ง' },
     alreadyReached: {
       above: { en: 'Choose a target above the last price.', th: 'กรุณาตั้งเป้าหมายให้สูงกว่าราคาล่าสุด' },
       below: { en: 'Choose a target below the last price.', th: 'กรุณาตั้งเป้าหมายให้ต่ำกว่าราคาล่าสุด' },

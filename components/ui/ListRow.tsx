@@ -23,6 +23,8 @@ interface ListRowProps {
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A button of its own, kept outside the pressable area so that screen readers reach both. */
+  action?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
   onPress?(): void;
@@ -36,6 +38,7 @@ export default function ListRow({
   tone,
   leading,
   trailing,
+  action,
   children,
   onPress,
 }: ListRowProps) {
@@ -52,13 +55,23 @@ export default function ListRow({
         {Boolean(children) && <View style={styles.details}>{children}</View>}
       </Column>
       {trailing ??
-        (onPress && <Feather name="chevron-right" size={size.icon} color={colors.secondaryText} aria-hidden />)}
+        (onPress && !action && (
+          <Feather name="chevron-right" size={size.icon} color={colors.secondaryText} aria-hidden />
+        ))}
     </Row>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  const row = onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  if (!action) return row;
+  return (
+    <View style={styles.rowWithAction}>
+      <Column isFlexible>{row}</Column>
+      {action}
+    </View>
+  );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   row: { paddingHorizontal: space.card, paddingVertical: space.md },
+  rowWithAction: { flexDirection: 'row', alignItems: 'center', paddingRight: space.card },
   details: { marginTop: space.xs },
 }));

@@ -9,6 +9,8 @@ import TextField, { type TextFieldProps } from './TextField';
 interface NumberFieldProps extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'hint' | 'isMasked'> {
   unit?: string;
   allowsZero?: boolean;
+  /** The caller's own refusal of an otherwise valid number. */
+  error?: string;
 }
 
 /** Returns the number in `text` if a `NumberField` accepts it, and otherwise null. */
@@ -17,7 +19,7 @@ export function parseFieldNumber(text: string, allowsZero = false): Big | null {
   return value && (allowsZero ? value.gte(0) : value.gt(0)) ? value : null;
 }
 
-export default function NumberField({ unit, allowsZero, onChangeText, ...fieldProps }: NumberFieldProps) {
+export default function NumberField({ unit, allowsZero, error, onChangeText, ...fieldProps }: NumberFieldProps) {
   const { t } = useTranslation();
   const [isTouched, setIsTouched] = useState(false);
   const text = fieldProps.value;
@@ -25,7 +27,7 @@ export default function NumberField({ unit, allowsZero, onChangeText, ...fieldPr
   function getError(): string | undefined {
     if (text.trim() === '') return isTouched ? t('common.required') : undefined;
     if (!parseNumberInput(text)) return t('common.notANumber');
-    if (parseFieldNumber(text, allowsZero)) return undefined;
+    if (parseFieldNumber(text, allowsZero)) return error;
     return t(allowsZero ? 'common.mustNotBeNegative' : 'common.mustBePositive');
   }
 

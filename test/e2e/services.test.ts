@@ -288,3 +288,10 @@ test.describe('when the refresh after a write fails', () => {
     await expect(findButton(page, 'I consent')).toBeHidden();
   });
 });
+
+test("a price alert's row opens its security", async ({ page, member }) => {
+  await member.callApi('POST', '/me/price-alerts', { symbol: 'AAA', direction: 'above', price: 55 });
+  await page.goto('/price-alerts');
+  await tapButton(page, /^AAA at or above/);
+  await expect(findButton(page, 'Follow AAA')).toBeVisible();
+});

@@ -111,3 +111,10 @@ if (Platform.OS === 'android') {
     expect(await screen.findByText('฿1,288,301.84')).toBeOnTheScreen();
   });
 }
+
+test('a target price with three decimals is refused', async () => {
+  await launchAndSignIn();
+  act(() => router.push('/security/NAVAB/alert'));
+  fireEvent.changeText(await screen.findByLabelText('Target price'), '9936.124');
+  expect(screen.getByText('Use at most 2 decimal places.')).toBeOnTheScreen();
+});

@@ -14,6 +14,8 @@ import Toggle from '@/components/ui/Toggle';
 import { useCreatePriceAlert } from '@/hooks/usePriceAlerts';
 import { useServices } from '@/services/context';
 
+const MAX_DECIMAL_COUNT = 2;
+
 interface PriceAlertFormProps {
   symbol: string;
   quote: Quote | null;
@@ -27,6 +29,7 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
   const [direction, setDirection] = useState<AlertDirection>('above');
   const [priceText, setPriceText] = useState('');
   const price = parseFieldNumber(priceText);
+  const hasExcessDecimals = price !== null && !price.round(MAX_DECIMAL_COUNT).eq(price);
   const isAlreadyReached = price !== null && quote !== null && isTargetReached(direction, price, quote.last);
 
   function showAlerts(): void {
@@ -51,6 +54,7 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
         label={t('priceAlerts.target')}
         unit={t('units.baht')}
         hint={t(push ? 'priceAlerts.firesOnce' : 'priceAlerts.appearsInInbox')}
+        error={hasExcessDecimals ? t('priceAlerts.tooManyDecimals', { limit: MAX_DECIMAL_COUNT }) : undefined}
         value={priceText}
         onChangeText={setPriceText}
       />
@@ -59,7 +63,7 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
       )}
       <OnlineButton
         label={t('priceAlerts.create')}
-        isDisabled={!price || isAlreadyReached}
+        isDisabled={!price || hasExcessDecimals || isAlreadyReached}
         isBusy={creation.isPending}
         onPress={createAlert}
       />

@@ -8,6 +8,7 @@ import ListRow from '@/components/ui/ListRow';
 import OfflineGuard from '@/components/ui/OfflineGuard';
 import { useDeletePriceAlert } from '@/hooks/usePriceAlerts';
 import { useLanguage } from '@/hooks/useSettings';
+import { openSecurity } from '@/utils/navigation';
 
 interface PriceAlertRowProps {
   alert: PriceAlert;
@@ -29,7 +30,8 @@ export default function PriceAlertRow({ alert: { id, symbol, direction, price, t
           ? t('priceAlerts.reachedAt', { time: formatDateTime(triggeredAt, language) })
           : t('priceAlerts.waiting')
       }
-      trailing={
+      onPress={() => openSecurity(symbol)}
+      action={
         <OfflineGuard>
           {(isOffline) => (
             <IconButton
