@@ -46,7 +46,8 @@ export function createActiveSession({
   async function refreshAccessToken(): Promise<string> {
     try {
       const session = await refreshSession(http, credentials.refreshToken);
-      await updateCredentials({ refreshToken: session.refreshToken });
+      // A deletion request that had arrived would have ended this sign-in.
+      await updateCredentials({ refreshToken: session.refreshToken, isDeletionPending: false });
       accessToken = session.accessToken;
       return accessToken;
     } catch (error) {

@@ -10,6 +10,8 @@ const CredentialsSchema = z.object({
   /** Encrypts everything that is stored for this sign-in. */
   storageSecret: z.string(),
   isLockEnabled: z.boolean(),
+  /** Set before a deletion request is sent, because its reply can be lost. */
+  isDeletionPending: z.boolean().optional(),
 });
 export type Credentials = z.infer<typeof CredentialsSchema>;
 

@@ -24,6 +24,7 @@ export interface SessionManager {
   resumeSignIn(redirectUrl: string): Promise<User | null>;
   signOut(): Promise<void>;
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
+  setDeletionPending(isDeletionPending: boolean): Promise<void>;
 }
 
 interface SessionManagerOptions {
@@ -61,7 +62,8 @@ export function createSessionManager({
   async function endSession(reason: 'expired' | 'signedOut'): Promise<void> {
     const endedSession = activeSession;
     if (!endedSession) return;
-    const { userId, refreshToken } = endedSession.getCredentials();
+    const { userId, refreshToken, isDeletionPending } = endedSession.getCredentials();
+    if (isDeletionPending) memberData.deleteDemoAccount(userId);
     activeSession = undefined;
     sessionStore.setState({ ...SIGNED_OUT_STATE, expiredUserId: reason === 'expired' ? userId : null });
 
@@ -104,6 +106,10 @@ export function createSessionManager({
         .then(() => completeAuthorization(platform, http, redirectUrl))
         .then(adoptSession);
       return latestAttempt;
+    },
+
+    async setDeletionPending(isDeletionPending) {
+      await activeSession?.updateCredentials({ isDeletionPending });
     },
 
     async setLockEnabled(isLockEnabled) {

@@ -214,3 +214,16 @@ test('signing out warns of an unsent follow', async ({ page, member }) => {
   await tapButton(page, 'Sign out');
   await expectText(page, /have not reached your account yet/);
 });
+
+test('a deletion request whose reply is lost still clears the demo account', async ({ page, member }) => {
+  await page.goto('/demo/order/AAA');
+  await tapButton(page, 'Buy AAA');
+  await expect.poll(() => page.evaluate(() => localStorage.demoAccounts)).toContain(member.userId);
+  await page.route('**/me/deletion-request', (route) => route.fetch().then(() => route.abort()));
+  await page.goto('/more/deletion');
+  await tapButton(page, 'Request data deletion');
+  await confirmDialog(page, 'Request deletion');
+  await expectText(page, /We could not reach the server/);
+  await page.reload();
+  await expect.poll(() => readStorage(page)).not.toContain(member.userId);
+});
