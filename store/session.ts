@@ -13,6 +13,8 @@ export interface SessionState {
   changeAfterSignIn: PendingChange | null;
   /** Whether a visitor may see the screen that the member last had open. */
   isLastScreenPublic?: boolean;
+  /** What a member had typed in a form when their session expired. */
+  formDraft: { userId: string; routeKey: string; values: unknown } | null;
   isLockEnabled: boolean;
   isLocked: boolean;
 }
@@ -21,6 +23,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   userId: null,
   expiredUserId: null,
   changeAfterSignIn: null,
+  formDraft: null,
   isLockEnabled: false,
   isLocked: false,
 };

@@ -8,6 +8,7 @@ import DiscardGuard from '@/components/ui/DiscardGuard';
 import EmptyState from '@/components/ui/EmptyState';
 import OnlineButton from '@/components/ui/OnlineButton';
 import type { Action } from '@/hooks/useAction';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { goBack } from '@/utils/navigation';
 
 interface TicketFormProps<Values extends FieldValues> {
@@ -25,6 +26,7 @@ export default function TicketForm<Values extends FieldValues>({
 }: TicketFormProps<Values>) {
   const { t } = useTranslation();
   const [ticket, setTicket] = useState<Ticket>();
+  useFormDraft(form, form.formState.isDirty && !ticket);
   if (ticket)
     return (
       <EmptyState

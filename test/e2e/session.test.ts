@@ -227,3 +227,15 @@ test('a deletion request whose reply is lost still clears the demo account', asy
   await page.reload();
   await expect.poll(() => readStorage(page)).not.toContain(member.userId);
 });
+
+test('a support message survives an expiry', async ({ page, backend, member }) => {
+  await page.goto('/support');
+  await tapButton(page, 'Write to us');
+  await fillField(page, 'Subject', 'Missing fund');
+  await fillField(page, 'Message', 'My fund is not listed');
+  await endBrowserSessions(backend);
+  await tapButton(page, 'Send');
+  await signInByMail(page, backend, member.email);
+  await expect(findButton(page, 'Send')).toBeVisible();
+  await expect(page.getByLabel('Message', { exact: true })).toHaveValue('My fund is not listed');
+});
