@@ -1,4 +1,3 @@
-import Row from './Row';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -7,6 +6,7 @@ import type { Tone } from '@/constants/theme';
 import Caption from './Caption';
 import Card from './Card';
 import IconTile from './IconTile';
+import Row from './Row';
 import Text from './Text';
 
 interface FigureCardProps {

@@ -157,7 +157,7 @@ test.describe('a course that was marked as done', () => {
 
   test('can be unmarked', async ({ page, member }) => {
     await page.goto('/content/course');
-    await tapButton(page, 'Done');
+    await tapButton(page, 'Completed');
     await pollProgress(member).toMatchObject([{ ...progress, done: false }]);
   });
 });

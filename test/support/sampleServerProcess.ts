@@ -1,10 +1,10 @@
 // Runs the real server with the samples for Jest, whose sandbox cannot load it. Stops when its parent disconnects.
 import { createAuthorizationCode } from '@tonkla/server/features/identity/authorizationCodes';
 
-import { loadSamples } from '../../dev/samples/loadSamples';
-import { startLoopbackServer } from '../../dev/server/loopbackServer';
 import { startBackend } from './backend';
 import { populateInvestor } from './sampleInvestor';
+import { loadSamples } from '../../dev/samples/loadSamples';
+import { startLoopbackServer } from '../../dev/server/loopbackServer';
 
 const backend = await startBackend('http://localhost');
 await loadSamples(backend);

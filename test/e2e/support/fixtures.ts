@@ -1,9 +1,9 @@
 import { test as baseTest } from '@playwright/test';
 
-import { startBackend } from '../../support/backend';
 import { loadSamples } from '../../../dev/samples/loadSamples';
 import { serveWebBuild } from '../../../dev/server/loopbackServer';
 import { startPriceSimulator } from '../../../dev/server/priceSimulator';
+import { startBackend } from '../../support/backend';
 
 /** Gives each test the web build and its own empty backend. */
 export const test = baseTest.extend({

@@ -9,13 +9,6 @@ jest.mock('@/routeContext', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));
 
-jest.mock('expo-web-browser', () => ({
-  openAuthSessionAsync: jest.fn(async (url) => {
-    const { data } = await jest.requireActual('axios').get(`${process.env.AUTHORIZER_URL}/?${url.split('?')[1]}`);
-    return { type: 'success', url: data };
-  }),
-}));
-
 // Skia's canvas and the video player are native views. The browser tests draw and play them.
 jest.mock('@/components/ui/charts/ChartLoader', () => () => null);
 jest.mock('expo-video', () => {
@@ -27,5 +20,9 @@ const [[ProductionRoot]] = registerRootComponent.mock.calls;
 
 /** Renders the component that the production entry registers. */
 export function launchApp() {
+  // On Android, expo-router restores the last navigation state unless the context is new, as in a new process.
+  jest.requireMock('@/routeContext').routeContext = jest
+    .requireActual('expo-router/testing-library')
+    .getMockContext('./app');
   return render(<ProductionRoot />);
 }

@@ -12,9 +12,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-// expo-router's testing library installs Reanimated's mock, which lacks this hook of the real module.
+// expo-router's testing library installs Reanimated's mock, in which the drag list misses these two hooks.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  useAnimatedRef: () => jest.requireActual('react').useState(() => jest.fn())[0],
   useComposedEventHandler: () => jest.fn(),
 }));
 
@@ -67,3 +68,10 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   };
 });
+
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async (url) => {
+    const { data } = await jest.requireActual('axios').get(`${process.env.AUTHORIZER_URL}/?${url.split('?')[1]}`);
+    return { type: 'success', url: data };
+  }),
+}));
