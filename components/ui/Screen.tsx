@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,11 +23,12 @@ export interface ScreenProps {
 /** A pushed screen. */
 export default function Screen({ title, actions, isRefreshable, isMemberOnly, children }: ScreenProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isLocked = useSessionState('isLocked');
 
   // After a cold deep link the navigator has nothing to pop, and would close the app.
   useSystemBack(() => {
-    if (isLocked || router.canGoBack()) return false;
+    if (isLocked || !navigation.isFocused() || router.canGoBack()) return false;
     goBack();
     return true;
   });
