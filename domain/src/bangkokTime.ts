@@ -33,7 +33,7 @@ export function createBangkokInstant(date: CalendarDate, time = '00:00'): Date {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getBangkokDate(createBangkokInstant(date).getTime() + dayCount * millisecondsInDay);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns 1 for Monday through 7 for Sunday. */

@@ -96,6 +96,7 @@ function estimateDividend(dividend: CashDividend, units: Big, calendar: TradingC
 /** Lists, by date, what was paid and what announced dividends on the holdings should still pay. */
 export function buildIncomeEntries({ payments, holdings, actions, calendar, today }: IncomeSources): IncomeEntry[] {
   const dividendsBySymbol = groupBy(actions.filter(isCashDividend), (dividend) => dividend.symbol);
+  const splitsBySymbol = groupBy(actions.filter(isSplit), (split) => split.symbol);
   const settledKeys = new Set<string>();
   const entries: IncomeEntry[] = [];
 
@@ -119,7 +120,7 @@ export function buildIncomeEntries({ payments, holdings, actions, calendar, toda
   }
 
   for (const [symbol, symbolHoldings] of groupBy(holdings, (holding) => holding.symbol)) {
-    const splits = actions.filter(isSplit).filter((split) => split.symbol === symbol);
+    const splits = splitsBySymbol.get(symbol) ?? [];
     for (const dividend of dividendsBySymbol.get(symbol) ?? []) {
       if (isAwaitingPayment(dividend, today) && !settledKeys.has(getSettlementKey(dividend))) {
         const units = sumDecimals(symbolHoldings.map((holding) => getUnitsOnDate(holding, splits, dividend.exDate)));

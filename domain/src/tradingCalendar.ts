@@ -34,12 +34,15 @@ export const DEFAULT_TRADING_SESSIONS: TradingSession[] = [1, 2, 3, 4, 5].flatMa
   { weekday, opensAt: '13:55', closesAt: '16:40' },
 ]);
 
-/** Returns the sessions of `date` in chronological order; none if it is not a trading day. */
-export function getSessionIntervals(calendar: TradingCalendar, date: CalendarDate): SessionInterval[] {
+function listSessions(calendar: TradingCalendar, date: CalendarDate): TradingSession[] {
   if (calendar.holidays.some((holiday) => holiday.date === date)) return [];
   const weekday = getIsoWeekday(date);
-  return calendar.sessions
-    .filter((session) => session.weekday === weekday)
+  return calendar.sessions.filter((session) => session.weekday === weekday);
+}
+
+/** Returns the sessions of `date` in chronological order; none if it is not a trading day. */
+function getSessionIntervals(calendar: TradingCalendar, date: CalendarDate): SessionInterval[] {
+  return listSessions(calendar, date)
     .map(({ opensAt, closesAt }) => ({
       start: createBangkokInstant(date, opensAt),
       end: createBangkokInstant(date, closesAt),
@@ -47,8 +50,8 @@ export function getSessionIntervals(calendar: TradingCalendar, date: CalendarDat
     .sort((left, right) => left.start.getTime() - right.start.getTime());
 }
 
-export function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
-  return getSessionIntervals(calendar, date).length > 0;
+function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
+  return listSessions(calendar, date).length > 0;
 }
 
 /** Returns the instant that a daily bar of `date` counts as of. It always falls within `date`. */
@@ -70,7 +73,7 @@ export function findPreviousTradingDay(calendar: TradingCalendar, date: Calendar
   return findAdjacentTradingDay(calendar, date, -1);
 }
 
-export function findNextTradingDay(calendar: TradingCalendar, date: CalendarDate): CalendarDate | null {
+function findNextTradingDay(calendar: TradingCalendar, date: CalendarDate): CalendarDate | null {
   return findAdjacentTradingDay(calendar, date, 1);
 }
 

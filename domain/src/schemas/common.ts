@@ -4,7 +4,7 @@ import { LANGUAGES, type LocalizedText } from '../language';
 import { normalizeSymbol } from '../symbols';
 import { isSecureHttpUrl } from '../urls';
 
-export const MAX_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 export const MAX_SYMBOLS_PER_REQUEST = 100;
 
 /** Rejects Buddhist years, which would otherwise be stored 543 years in the future. */
@@ -109,7 +109,6 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item, Item>): z.Zod
 }
 
 export const ErrorResponseSchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorResponse = z.infer<typeof ErrorResponseSchema>;
 
 export const SecureUrlSchema = z
   .url({ abort: true })

@@ -30,6 +30,10 @@ interface Header {
   bindings: ColumnBinding[];
 }
 
+interface ColumnReader extends ColumnBinding {
+  readCell(cell: unknown): unknown;
+}
+
 function countFilledCells(cells: unknown[]): number {
   return cells.filter((cell) => getCellText(cell) !== '').length;
 }
@@ -89,7 +93,22 @@ function parseField(field: string, cell: unknown, column: Column, conventions: F
   }
 }
 
-function parseRow({ cells }: TableRow, header: Header, conventions: FileConventions): Fields {
+/** Dates and choices are slow to parse and repeat from row to row, so each distinct cell is parsed once. */
+function createColumnReader(binding: ColumnBinding, conventions: FileConventions): ColumnReader {
+  const { field, column } = binding;
+  const isMemoized = column.type === 'date' || column.type === 'instant' || column.choices !== undefined;
+  const valuesByCell = new Map<unknown, unknown>();
+  return {
+    ...binding,
+    readCell(cell) {
+      if (!isMemoized) return parseField(field, cell, column, conventions);
+      if (!valuesByCell.has(cell)) valuesByCell.set(cell, parseField(field, cell, column, conventions));
+      return valuesByCell.get(cell);
+    },
+  };
+}
+
+function parseRow({ cells }: TableRow, header: Header, readers: ColumnReader[]): Fields {
   const headerWidth = header.row.cells.length;
   if (cells.length > headerWidth && countFilledCells(cells.slice(headerWidth)) > 0) {
     throw new FileError(
@@ -103,9 +122,9 @@ function parseRow({ cells }: TableRow, header: Header, conventions: FileConventi
   }
 
   const fields: Fields = {};
-  for (const { field, column, cellIndex, language } of header.bindings) {
+  for (const { field, cellIndex, language, readCell } of readers) {
     if (cells[cellIndex] === undefined) continue;
-    const value = parseField(field, cells[cellIndex], column, conventions);
+    const value = readCell(cells[cellIndex]);
     if (!language) {
       fields[field] = value;
     } else if (value !== undefined) {
@@ -169,6 +188,7 @@ export async function parseFile(
   }
 
   const conventions = inferConventions(dataRows, header, options);
+  const readers = header.bindings.map((binding) => createColumnReader(binding, conventions));
   const defaultValues = parseDefaults(kind, options, conventions);
   const ignoredHeaders = header.row.cells
     .map(getCellText)
@@ -177,7 +197,7 @@ export async function parseFile(
 
   for (const row of dataRows) {
     try {
-      const rowFields = parseRow(row, header, conventions);
+      const rowFields = parseRow(row, header, readers);
       for (const [field, value] of defaultValues) rowFields[field] ??= value;
       const records = kind.toRecords?.(rowFields) ?? [rowFields];
       if (records.length === 0) parsedFile.skippedRowCount += 1;

@@ -18,8 +18,12 @@ export async function createMemberIdHasher(transaction: Database): Promise<(memb
   return (memberId) => computeKeyedHash(key, 'deleted-member', memberId);
 }
 
-function getUniqueMemberIds(records: MemberKeyedRecord[]): string[] {
-  return [...new Set(records.map((record) => record.memberId))];
+async function listUnknownMemberIds(transaction: Database, records: MemberKeyedRecord[]): Promise<string[]> {
+  const memberIds = [...new Set(records.map((record) => record.memberId))];
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM unnest(${memberIds}::text[]) id
+    WHERE NOT EXISTS (SELECT FROM members WHERE member_id = id)`.execute(transaction);
+  return rows.map((row) => row.id);
 }
 
 /** Skips and counts the records of members whose data was deleted on request. */
@@ -28,7 +32,9 @@ export async function excludeDeletedMembers<OfficeRecord extends MemberKeyedReco
   allRecords: OfficeRecord[],
 ): Promise<FilteredRecords<OfficeRecord>> {
   const hashMemberId = await createMemberIdHasher(transaction);
-  const memberIdsByHash = new Map(getUniqueMemberIds(allRecords).map((id) => [hashMemberId(id), id]));
+  // A stored member is not deleted, so only the other ids need their costly hash.
+  const unknownIds = await listUnknownMemberIds(transaction, allRecords);
+  const memberIdsByHash = new Map(unknownIds.map((id) => [hashMemberId(id), id]));
   const deletedRows = await transaction
     .selectFrom('deletedMembers')
     .select('memberIdHash')
@@ -48,16 +54,10 @@ export async function resolveMemberRecords<OfficeRecord extends MemberKeyedRecor
   allRecords: OfficeRecord[],
 ): Promise<FilteredRecords<OfficeRecord>> {
   const { records, outcome } = await excludeDeletedMembers(transaction, allRecords);
-  const knownRows = await transaction
-    .selectFrom('members')
-    .select('memberId')
-    .where('memberId', '=', sql<string>`ANY(${getUniqueMemberIds(records)})`)
-    .execute();
-  const knownIds = new Set(knownRows.map((row) => row.memberId));
-
+  const unknownIds = new Set(await listUnknownMemberIds(transaction, records));
   assertRecordsValid(
     records
-      .filter((record) => !knownIds.has(record.memberId))
+      .filter((record) => unknownIds.has(record.memberId))
       .map(({ index, memberId }) => ({ index, message: `memberId: Unknown member ${memberId}; import members first` })),
   );
   return { records, outcome };
