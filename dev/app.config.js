@@ -6,5 +6,5 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/splash.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/splash.png') },
 };
