@@ -11,7 +11,6 @@ import ChartCandlestickIcon from '@hugeicons/core-free-icons/ChartCandlestickIco
 import ChartLineData02Icon from '@hugeicons/core-free-icons/ChartLineData02Icon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
-import Money03Icon from '@hugeicons/core-free-icons/Money03Icon';
 import CustomerSupportIcon from '@hugeicons/core-free-icons/CustomerSupportIcon';
 import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
@@ -29,6 +28,7 @@ import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import Megaphone01Icon from '@hugeicons/core-free-icons/Megaphone01Icon';
 import Message01Icon from '@hugeicons/core-free-icons/Message01Icon';
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
+import Money03Icon from '@hugeicons/core-free-icons/Money03Icon';
 import MoneyExchange01Icon from '@hugeicons/core-free-icons/MoneyExchange01Icon';
 import Moon02Icon from '@hugeicons/core-free-icons/Moon02Icon';
 import MoreHorizontalCircle01Icon from '@hugeicons/core-free-icons/MoreHorizontalCircle01Icon';

@@ -18,8 +18,11 @@ export function useEvents(): Resource<ExchangeEvent[]> {
   return useResource({ key: [...EVENTS_KEY, 'upcoming'], fetchData: fetchEvents });
 }
 
+/** Falls back to the copy in the member's registration, which is there offline and after a withdrawal. */
 export function useExchangeEvent(id: string): Resource<ExchangeEvent> {
-  return useResource({ key: [...EVENTS_KEY, 'detail', id], fetchData: (http) => fetchEvent(http, id) });
+  const event = useResource({ key: [...EVENTS_KEY, 'detail', id], fetchData: (http) => fetchEvent(http, id) });
+  const registration = useRegistrationList().data?.find((item) => item.eventId === id);
+  return { ...event, data: event.data ?? registration?.event };
 }
 
 function useRegistrationList(): Resource<Registration[]> {

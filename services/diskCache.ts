@@ -46,19 +46,23 @@ async function loadEntries(prefix: string): Promise<Map<string, StoredEntry>> {
  */
 export async function openDiskCache(prefix: string, secret?: string): Promise<DiskCache> {
   const entries = (await loadEntries(prefix).catch(ignoreError)) ?? new Map<string, StoredEntry>();
+  let totalBytes = [...entries.values()].reduce((sum, entry) => sum + entry.byteCount, 0);
 
   // The hash hides symbols and ids. The app's version is part of it because record shapes can change.
   const getStorageKey = (key: string): string => prefix + hashText(`${secret}:${Constants.expoConfig?.version}:${key}`);
 
+  function removeFromMemory(storageKey: string): boolean {
+    totalBytes -= entries.get(storageKey)?.byteCount ?? 0;
+    return entries.delete(storageKey);
+  }
+
   function removeStoredEntry(storageKey: string): void {
-    if (entries.delete(storageKey)) AsyncStorage.removeItem(storageKey).catch(ignoreError);
+    if (removeFromMemory(storageKey)) AsyncStorage.removeItem(storageKey).catch(ignoreError);
   }
 
   function evictOldestEntries(requiredBytes: number): void {
-    let totalBytes = [...entries.values()].reduce((sum, entry) => sum + entry.byteCount, requiredBytes);
-    for (const [storageKey, entry] of entries) {
-      if (totalBytes <= MAX_CACHE_BYTES) return;
-      totalBytes -= entry.byteCount;
+    for (const storageKey of entries.keys()) {
+      if (totalBytes + requiredBytes <= MAX_CACHE_BYTES) return;
       removeStoredEntry(storageKey);
     }
   }
@@ -82,9 +86,10 @@ export async function openDiskCache(prefix: string, secret?: string): Promise<Di
       if (entry.byteCount > MAX_ENTRY_BYTES) return removeStoredEntry(storageKey);
 
       // Re-inserting moves the key to the end of the eviction order.
-      entries.delete(storageKey);
+      removeFromMemory(storageKey);
       evictOldestEntries(entry.byteCount);
       entries.set(storageKey, entry);
+      totalBytes += entry.byteCount;
       AsyncStorage.setItem(storageKey, entry.value).catch(ignoreError);
     },
 
@@ -93,6 +98,7 @@ export async function openDiskCache(prefix: string, secret?: string): Promise<Di
     async clearEntries() {
       const storageKeys = [...entries.keys()];
       entries.clear();
+      totalBytes = 0;
       await AsyncStorage.multiRemove(storageKeys).catch(ignoreError);
     },
   };

@@ -5,9 +5,10 @@ import type { Tone } from '@/constants/theme';
 
 import Caption from './Caption';
 import Card from './Card';
+import { useGridColumnCount } from './Grid';
 import IconTile from './IconTile';
+import LargeFigure from './LargeFigure';
 import Row from './Row';
-import Text from './Text';
 
 interface FigureCardProps {
   icon: IconName;
@@ -18,6 +19,7 @@ interface FigureCardProps {
 }
 
 export default function FigureCard({ icon, tone, label, value, unit }: FigureCardProps) {
+  const columnCount = useGridColumnCount();
   return (
     <Card style={styles.card}>
       <Row isSpread>
@@ -26,7 +28,9 @@ export default function FigureCard({ icon, tone, label, value, unit }: FigureCar
       </Row>
       <View accessible>
         <Caption>{label}</Caption>
-        <Text variant="title">{value}</Text>
+        <LargeFigure variant="title" columnCount={columnCount}>
+          {value}
+        </LargeFigure>
       </View>
     </Card>
   );

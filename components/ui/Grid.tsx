@@ -6,6 +6,10 @@ import { makeStyles } from '@/utils/makeStyles';
 /** Above this text size, a figure no longer fits half a row. */
 export const LARGE_FONT_SCALE = 1.3;
 
+export function useGridColumnCount(): number {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 1 : 2;
+}
+
 interface GridProps {
   children: ReactNode;
 }
@@ -13,7 +17,7 @@ interface GridProps {
 /** Two equal columns, or one when text is enlarged. */
 export default function Grid({ children }: GridProps) {
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useGridColumnCount() === 1 ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -13,6 +13,9 @@ import IconTile from './IconTile';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
+
+/** A trailing figure moves to a line of its own before the text gets narrower than this. */
+const MIN_TEXT_WIDTH = 72;
 
 interface ListRowProps {
   title: string;
@@ -44,20 +47,21 @@ export default function ListRow({
 }: ListRowProps) {
   const { colors, size } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping={Boolean(trailing)} style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column isFlexible>
+      <View style={[styles.text, Boolean(trailing) && { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="bodyStrong" numberOfLines={lineLimit}>
           {title}
         </Text>
         {Boolean(subtitle) && <Caption numberOfLines={lineLimit}>{subtitle}</Caption>}
         {Boolean(children) && <View style={styles.details}>{children}</View>}
-      </Column>
-      {trailing ??
-        (onPress && !action && (
-          <Feather name="chevron-right" size={size.icon} color={colors.secondaryText} aria-hidden />
-        ))}
+      </View>
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {onPress && !trailing && !action && (
+        <Feather name="chevron-right" size={size.icon} color={colors.secondaryText} aria-hidden />
+      )}
     </Row>
   );
   const row = onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
@@ -73,5 +77,7 @@ export default function ListRow({
 const useStyles = makeStyles(({ space }) => ({
   row: { paddingHorizontal: space.card, paddingVertical: space.md },
   rowWithAction: { flexDirection: 'row', alignItems: 'center', paddingRight: space.card },
+  text: { flex: 1 },
+  trailing: { marginLeft: 'auto', maxWidth: '100%' },
   details: { marginTop: space.xs },
 }));

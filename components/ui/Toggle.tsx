@@ -25,7 +25,12 @@ export default function Toggle<Value extends string>({
           onPress={() => onSelect(value)}
           style={[styles.option, value === selected && styles.selected]}
         >
-          <Text variant="bodyStrong" color={value === selected ? 'accentText' : 'secondaryText'} align="center">
+          <Text
+            variant="bodyStrong"
+            color={value === selected ? 'accentText' : 'secondaryText'}
+            align="center"
+            maxFontSizeMultiplier={1.6}
+          >
             {getLabel(value)}
           </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 
@@ -13,7 +13,7 @@ interface TrailingFigureProps {
 
 export default function TrailingFigure({ value, caption, captionTone }: TrailingFigureProps) {
   return (
-    <View style={styles.figure}>
+    <View>
       <Text variant="bodyStrong" align="right">
         {value}
       </Text>
@@ -25,7 +25,3 @@ export default function TrailingFigure({ value, caption, captionTone }: Trailing
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { maxWidth: '58%' },
-});

@@ -295,3 +295,21 @@ test("a price alert's row opens its security", async ({ page, member }) => {
   await tapButton(page, /^AAA at or above/);
   await expect(findButton(page, 'Follow AAA')).toBeVisible();
 });
+
+test('a waitlisted member takes a seat that is added in the last 24 hours', async ({ page, backend, member }) => {
+  await seedEvent(backend, { hoursUntilStart: 12, capacity: 0 });
+  await member.callApi('POST', '/events/seminar/registrations', { waitlist: true });
+  await seedEvent(backend, { hoursUntilStart: 12, capacity: 1 });
+  await page.goto('/event/seminar');
+  await findButton(page, 'Leave waitlist').waitFor();
+  await tapButton(page, 'Register');
+  await expectText(page, 'Registered');
+});
+
+test('a registrant can still open a withdrawn event', async ({ page, backend, member }) => {
+  await seedEvent(backend);
+  await member.callApi('POST', '/events/seminar/registrations');
+  await backend.office.sendRequest('DELETE', '/events/seminar');
+  await page.goto('/event/seminar');
+  await expectText(page, 'First steps');
+});

@@ -87,9 +87,14 @@ test.describe(() => {
 
 sampleTest('large-text', async ({ page, backend }) => {
   await prepareInvestor(page, backend);
+  // react-native-web always reports a font scale of 1.
+  await page.route('**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({ contentType: 'text/javascript', body: script.replaceAll('fontScale:1,', 'fontScale:2,') });
+  });
   for (const [name, path] of Object.entries(SCREEN_PATHS)) {
     await openScreen(page, path);
-    // A browser has no font scale. Zooming only the text elements has the effect of a phone's scale of 2.
+    // Unlike a phone, this also doubles the texts that set maxFontSizeMultiplier, such as the tab labels.
     await page.addStyleTag({ content: '[dir="auto"]:not([style*="feather" i]), input, textarea { zoom: 2 }' });
     await captureState(page, `large-text/${name}`);
   }

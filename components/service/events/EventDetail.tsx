@@ -32,6 +32,9 @@ export default function EventDetail({ event }: EventDetailProps) {
   const registration = useActiveRegistration(event.id);
   const link = registration?.link;
 
+  // In the last 24 hours nobody is moved up, so a waitlisted member takes a free seat by asking again.
+  const canRegister = !registration || (registration.state === 'waitlisted' && event.status === 'open');
+
   return (
     <>
       <Column gap="sm" align="flex-start">
@@ -47,7 +50,7 @@ export default function EventDetail({ event }: EventDetailProps) {
           <SeatsLeft event={event} />
         </ListRow>
       </RowGroup>
-      {!registration && <RegisterButton event={event} />}
+      {canRegister && <RegisterButton event={event} />}
       {typeof link === 'string' && (
         <Button icon="video" label={t('events.joinOnline')} onPress={() => openLink(link)} />
       )}

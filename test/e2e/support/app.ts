@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Inactive tabs stay mounted, so a plain text locator would find their content too. */
-export const findText = (page, text) =>
+const findText = (page, text) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)')).first();
 
 export const findButton = (scope, name) => scope.getByRole('button', { name, exact: true });
