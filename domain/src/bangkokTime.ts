@@ -13,7 +13,8 @@ export type Instant = Date | number | string;
 /** Serializes `instant` as ISO 8601 with Bangkok's offset, the form of every instant in the API. */
 export function toBangkokIsoString(instant: Instant): string {
   const shifted = new Date(new Date(instant).getTime() + BANGKOK_OFFSET_MS);
-  return shifted.toISOString().replace(/(\.000)?Z$/, BANGKOK_OFFSET);
+  const suffix = shifted.getUTCMilliseconds() === 0 ? '.000Z' : 'Z';
+  return shifted.toISOString().slice(0, -suffix.length) + BANGKOK_OFFSET;
 }
 
 export function getBangkokDate(instant: Instant): CalendarDate {

@@ -21,6 +21,8 @@ export async function buildApp(context: ServerContext, features: Feature[]): Pro
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    // Only errors are logged, one line each, so a logger per request would be wasted work.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,

@@ -4,7 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from './connection';
 
-const MAX_BATCH_SIZE = 200;
+/** Small batches let PostgreSQL work on the next one while this process serializes the last. */
+const MAX_BATCH_SIZE = 24;
 
 /**
  * Returns a function that lists the rows whose `keyName` equals a key. Calls made in one turn of the event loop share

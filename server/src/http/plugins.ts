@@ -29,19 +29,22 @@ function disableCachingByDefault(app: FastifyInstance): void {
   });
 }
 
-function getWebOrigins(redirectUris: string[]): string[] {
-  return redirectUris.filter((uri) => /^https?:/.test(uri)).map((uri) => new URL(uri).origin);
+/** A server for phones alone has no web origin, and is spared the hook. */
+async function allowWebOrigins(app: FastifyInstance, redirectUris: string[]): Promise<void> {
+  const origins = redirectUris.filter((uri) => /^https?:/.test(uri)).map((uri) => new URL(uri).origin);
+  if (origins.length === 0) return;
+  await app.register(cors, {
+    origin: origins,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
 }
 
 export async function registerHttpPlugins(app: FastifyInstance, config: Config): Promise<void> {
   allowEmptyJsonBody(app);
   disableCachingByDefault(app);
-  await app.register(cors, {
-    origin: getWebOrigins(config.REDIRECT_URIS),
-    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag'],
-    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
-  });
+  await allowWebOrigins(app, config.REDIRECT_URIS);
   await app.register(rateLimit, {
     max: MAX_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',

@@ -10,12 +10,12 @@ import { buildQuote } from './buildQuote';
 import type { PriceRow } from './queries';
 import type { ReferenceData } from './referenceData';
 import { buildMarketStat, rankShares, type TradedShare } from './summaries';
-import { createTaggedJson, encodeJsonElement, joinJsonElements, type TaggedJson } from './taggedJson';
+import { createTaggedJson, type TaggedJson } from './taggedJson';
 
 interface CachedQuote {
   quote: Quote;
   /** Serialized once per change instead of once per request. */
-  jsonElement: Buffer;
+  json: string;
   revision: number;
 }
 
@@ -35,11 +35,7 @@ export class MarketState {
   applyPriceRows(rows: PriceRow[], revision: number): void {
     for (const row of rows) {
       const { quote, exactChangePct } = buildQuote(row, this.reference);
-      this.quotesBySymbol.set(row.symbol, {
-        quote,
-        jsonElement: encodeJsonElement(quote),
-        revision: Number(row.revision),
-      });
+      this.quotesBySymbol.set(row.symbol, { quote, json: JSON.stringify(quote), revision: Number(row.revision) });
 
       const security = this.findRankedSecurity(row.symbol);
       if (!security || row.date !== this.reference.tradingDates[security.market]) continue;
@@ -63,15 +59,15 @@ export class MarketState {
 
   /** Omits unknown symbols. Revisions come from the database, so every process gives the same ETag. */
   getQuotesJson(symbols: Iterable<string>): TaggedJson {
-    const chunks: Buffer[] = [];
+    let elements = '';
     let latestRevision = this.fullReloadRevision;
     for (const symbol of symbols) {
       const cached = this.quotesBySymbol.get(symbol);
       if (!cached) continue;
-      chunks.push(cached.jsonElement);
+      elements += elements ? `,${cached.json}` : cached.json;
       latestRevision = Math.max(latestRevision, cached.revision);
     }
-    return { json: joinJsonElements(chunks), etag: `"${latestRevision}"` };
+    return { json: `[${elements}]`, etag: `"${latestRevision}"` };
   }
 
   getStatJson(market: Market): TaggedJson {

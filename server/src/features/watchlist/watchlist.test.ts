@@ -1,3 +1,4 @@
+import { WatchItemSchema } from '@tonkla/domain/schemas/watchlist';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { createSecurities } from '../../../test/marketRecords';
@@ -14,6 +15,12 @@ beforeEach(async () => {
 
 const addSymbol = (symbol) => member.post('/me/watchlist', { symbol });
 const getSymbols = async (client = member) => (await client.get('/me/watchlist')).body.map((item) => item.symbol);
+
+test('an item has exactly the documented fields', async () => {
+  await addSymbol('S&J');
+  const [item] = (await member.get('/me/watchlist')).body;
+  expect(WatchItemSchema.parse(item)).toEqual(item);
+});
 
 test('symbols are listed in the order added', async () => {
   await addSymbol('S9');
