@@ -12,16 +12,18 @@ export function useGridColumnCount(): number {
 
 interface GridProps {
   children: ReactNode;
+  /** For buttons, which take unequal widths or a second row rather than wrap their labels. */
+  isSizedByContent?: boolean;
 }
 
 /** Two equal columns, or one when text is enlarged. */
-export default function Grid({ children }: GridProps) {
+export default function Grid({ children, isSizedByContent }: GridProps) {
   const styles = useStyles();
   const flexBasis = useGridColumnCount() === 1 ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { flexBasis }]}>{child}</View>
+        <View style={[styles.cell, !isSizedByContent && { flexBasis }]}>{child}</View>
       ))}
     </View>
   );
@@ -29,5 +31,5 @@ export default function Grid({ children }: GridProps) {
 
 const useStyles = makeStyles(({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 }));

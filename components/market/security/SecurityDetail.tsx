@@ -33,7 +33,7 @@ export default function SecurityDetail({ security, quote }: SecurityDetailProps)
         {quote.data && <ChartCard quote={quote.data} />}
         {quote.data && <TradingFigures quote={quote.data} />}
         {!security.delisted && (
-          <Grid>
+          <Grid isSizedByContent>
             <Button
               isCompact
               variant="secondary"

@@ -23,7 +23,7 @@ export default function TaxExportButtons({ summary }: TaxExportButtonsProps) {
   const exportCsv = (): Promise<void> =>
     sharing.shareTextFile(`${fileName}.csv`, 'text/csv', buildTaxCsv(summary, t)).catch(showError);
   return (
-    <Grid>
+    <Grid isSizedByContent>
       <Button isCompact variant="secondary" icon="download" label={t('tax.exportPdf')} onPress={exportPdf} />
       <Button isCompact variant="secondary" icon="download" label={t('tax.exportCsv')} onPress={exportCsv} />
     </Grid>

@@ -55,7 +55,7 @@ export default function ContentDetail({ content }: ContentDetailProps) {
           {content.title}
         </Text>
         {lesson && <LearningProgress content={content} progress={progress} />}
-        <Grid>
+        <Grid isSizedByContent>
           <Button
             isCompact
             variant={isFollowed ? 'secondary' : 'primary'}
