@@ -1,13 +1,10 @@
 // Writes screenshots/<variant>/<screen>.png. Select variants with `npm run screenshots -- --grep th-dark`.
 import { openIdentityPage, submitIdentityField } from './support/app';
 import { sampleTest, test } from './support/fixtures';
-import { openScreen, prepareInvestor } from './support/tour';
+import { captureScreen, openScreen, prepareInvestor } from './support/tour';
 import { SCREEN_PATHS } from '../support/screenPaths';
 
 const TOUR_TIMEOUT_MS = 900_000;
-
-/** Lets pictures and charts finish drawing. */
-const SETTLE_DELAY_MS = 400;
 
 const LOCALES = { th: 'th-TH', en: 'en-GB' };
 const VIEWPORTS = {
@@ -19,8 +16,7 @@ const VIEWPORTS = {
 async function captureScreens(page, variantName) {
   for (const [name, path] of Object.entries(SCREEN_PATHS)) {
     await openScreen(page, path);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+    await captureScreen(page, `${variantName}/${name}`);
   }
 
   const popup = await openIdentityPage(page);

@@ -11,18 +11,13 @@ import {
   seedFxRates,
   seedMarket,
 } from './support/records';
-import { openScreen, prepareInvestor } from './support/tour';
+import { captureScreen, openScreen, prepareInvestor } from './support/tour';
 import { SCREEN_PATHS } from '../support/screenPaths';
 
 const LONG_NAME = 'ทรัสต์เพื่อการลงทุนในอสังหาริมทรัพย์และสิทธิการเช่าอสังหาริมทรัพย์เพื่ออุตสาหกรรมและโครงสร้างพื้นฐานแห่งประเทศไทย';
 const SYMBOL = 'LONGNAME-W10';
 
 test.describe.configure({ timeout: 900_000 });
-
-async function captureState(page, fileName) {
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
-}
 
 test.describe(() => {
   test.use({ locale: 'th-TH', viewport: { width: 320, height: 844 } });
@@ -80,7 +75,7 @@ test.describe(() => {
       'more',
     ]) {
       await openScreen(page, paths[name]);
-      await captureState(page, `extreme-data/${name}`);
+      await captureScreen(page, `extreme-data/${name}`);
     }
   });
 });
@@ -96,7 +91,7 @@ sampleTest('large-text', async ({ page, backend }) => {
     await openScreen(page, path);
     // Unlike a phone, this also doubles the texts that set maxFontSizeMultiplier, such as the tab labels.
     await page.addStyleTag({ content: '[dir="auto"]:not([style*="feather" i]), input, textarea { zoom: 2 }' });
-    await captureState(page, `large-text/${name}`);
+    await captureScreen(page, `large-text/${name}`);
   }
 });
 
@@ -106,22 +101,22 @@ test('overlays', async ({ page, backend, member }) => {
   await followSymbol(member, 'AAA');
 
   await openScreen(page, '/wealth');
-  await captureState(page, 'overlays/consent');
+  await captureScreen(page, 'overlays/consent');
   await openScreen(page, SCREEN_PATHS.calendar);
   await page.getByRole('button', { name: /marks mean/ }).click();
-  await captureState(page, 'overlays/sheet');
+  await captureScreen(page, 'overlays/sheet');
   await openScreen(page, '/tools/currency');
   await fillField(page, 'Amount', '1.2.3');
-  await captureState(page, 'overlays/field-error');
+  await captureScreen(page, 'overlays/field-error');
   await openScreen(page, '/event/seminar');
   await tapButton(page, 'Register');
-  await captureState(page, 'overlays/dialog');
+  await captureScreen(page, 'overlays/dialog');
 
   await disconnectApi(page, backend);
   await openScreen(page, '/event/seminar');
   await page.getByRole('button', { name: 'Register' }).click({ force: true });
-  await captureState(page, 'overlays/offline-toast');
+  await captureScreen(page, 'overlays/offline-toast');
   await openScreen(page, '/holder');
   await expectText(page, 'Retry');
-  await captureState(page, 'overlays/error');
+  await captureScreen(page, 'overlays/error');
 });
