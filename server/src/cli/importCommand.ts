@@ -37,6 +37,10 @@ function createRowsError(issues: RowIssue[]): FileError {
   return new FileError(lines.join('\n'));
 }
 
+function describeIgnored(label: string, names: string[]): string[] {
+  return names.length > 0 ? [`Ignored ${label}: ${names.join(', ')}`] : [];
+}
+
 /** Imports one file, all or nothing, and resolves to the lines of its report. */
 async function importFile(
   client: OfficeClient,
@@ -72,9 +76,12 @@ async function importFile(
 
   const skippedCount = formatInteger(result.skippedCount + parsed.skippedRowCount);
   const summary = `${dryRun ? 'would import' : 'imported'} ${formatInteger(result.acceptedCount)}, skipped ${skippedCount}`;
-  const ignoredColumns =
-    parsed.ignoredHeaders.length > 0 ? [`Ignored columns: ${parsed.ignoredHeaders.join(', ')}`] : [];
-  return [summary, ...result.warnings, ...ignoredColumns];
+  return [
+    summary,
+    ...result.warnings,
+    ...describeIgnored('columns', parsed.ignoredHeaders),
+    ...describeIgnored('sheets', parsed.ignoredSheetNames),
+  ];
 }
 
 export function registerImportCommand(program: Command, createClient: () => OfficeClient): void {

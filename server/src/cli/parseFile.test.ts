@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@tonkla/domain/bangkokTime';
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { writeXlsx } from 'hucre';
 import { describe, expect, test } from 'vitest';
 
 import { IMPORT_KINDS } from './kinds';
@@ -19,23 +19,10 @@ async function parseRecords(...parameters) {
 const encodeWindows874 = (text) =>
   [...text].map((character) => character.charCodeAt(0)).map((code) => (code >= 0x0e00 ? code - 0x0e00 + 0xa0 : code));
 
-function createWorkbook(rows) {
-  const toCell = (value, reference) =>
-    value === true ? `<c r="${reference}" t="b"><v>1</v></c>` : `<c r="${reference}" t="str"><v>${value}</v></c>`;
-  const sheetData = rows.map(
-    (cells, rowIndex) =>
-      `<row r="${rowIndex + 1}">${cells.map((value, index) => toCell(value, `${'ABC'[index]}${rowIndex + 1}`)).join('')}</row>`,
-  );
-  const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  return zipSync({
-    'xl/workbook.xml': strToU8(
-      `<workbook xmlns:r="${relationships}"><sheets><sheet name="A" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-    ),
-    'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships><Relationship Id="rId1" Type="${relationships}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    ),
-    'xl/worksheets/sheet1.xml': strToU8(`<worksheet><sheetData>${sheetData.join('')}</sheetData></worksheet>`),
-  });
+async function parseWorkbook(kind, ...sheets) {
+  const workbook = await writeXlsx({ sheets: sheets.map((sheet, index) => ({ name: `Sheet${index + 1}`, ...sheet })) });
+  const { records, ...report } = await parseContent(kind, workbook, { name: 'file.xlsx' });
+  return { ...report, records: records.map((record) => record.fields) };
 }
 
 describe('a price file', () => {
@@ -137,6 +124,122 @@ describe('dates', () => {
   });
 });
 
+describe('workbooks', () => {
+  const createFormattedSheet = (record, formatsByKey) => ({
+    columns: Object.keys(record).map((key) => ({ key, header: key, numFmt: formatsByKey[key] })),
+    data: [record],
+  });
+
+  test('a boolean cell is the symbol TRUE', async () => {
+    const rows = [['Listed companies'], ['Symbol', 'Company', 'Market'], [true, 'Truth Telecom', 'SET']];
+    const { records } = await parseWorkbook('securities', { rows });
+    expect(records).toEqual([{ symbol: 'TRUE', nameEn: 'Truth Telecom', market: 'main' }]);
+  });
+
+  test('an identifier keeps the leading zeros that its format shows', async () => {
+    const member = { memberId: 126, email: 'a@example.com', phone: 812345679 };
+    const sheet = createFormattedSheet(member, { memberId: '000000', phone: '000\\-000\\-0000' });
+    expect((await parseWorkbook('members', sheet)).records).toMatchObject([
+      { memberId: '000126', phone: '081-234-5679' },
+    ]);
+  });
+
+  test('a percent cell is its percentage, and a format rounds no amount', async () => {
+    const payment = {
+      memberId: 'M',
+      symbol: 'A',
+      type: 'dividend',
+      payDate: new Date('2026-04-25'),
+      gross: 1357.95,
+      taxWithheld: 135.8,
+      corporateTaxRate: 0.23,
+    };
+    const sheet = createFormattedSheet(payment, { payDate: 'd mmm yy', gross: '#,##0', corporateTaxRate: '0%' });
+    expect((await parseWorkbook('payments', sheet)).records).toMatchObject([
+      { payDate: '2026-04-25', gross: 1357.95, corporateTaxRate: 23 },
+    ]);
+  });
+
+  test('time cells are times of day', async () => {
+    const sheet = createFormattedSheet(
+      { weekday: 'Mon', opensAt: 595 / 1440, closesAt: 750 / 1440 },
+      { opensAt: 'h:mm', closesAt: 'h:mm' },
+    );
+    expect((await parseWorkbook('trading-hours', sheet)).records).toEqual([
+      { weekday: 1, opensAt: '09:55', closesAt: '12:30' },
+    ]);
+  });
+
+  test('every sheet of records is read, and any other is named', async () => {
+    const { records, ignoredSheetNames } = await parseWorkbook(
+      'members',
+      { rows: [['Exported on Monday']] },
+      {
+        rows: [
+          ['memberId', 'email'],
+          ['M1', 'a@example.com'],
+        ],
+      },
+      { rows: [['New members'], ['email', 'memberId'], ['b@example.com', 'M2']] },
+    );
+    expect(records).toMatchObject([{ memberId: 'M1' }, { memberId: 'M2' }]);
+    expect(ignoredSheetNames).toEqual(['Sheet1']);
+  });
+
+  test('a sheet of records that lacks a column refuses the workbook', async () => {
+    const parsing = parseWorkbook(
+      'members',
+      {
+        rows: [
+          ['memberId', 'email'],
+          ['M1', 'a@example.com'],
+        ],
+      },
+      {
+        rows: [
+          ['memberId', 'emial'],
+          ['M2', 'b@example.com'],
+        ],
+      },
+    );
+    await expect(parsing).rejects.toThrow('Sheet2, line 1: The header has no column for email');
+  });
+});
+
+describe('mistakes', () => {
+  test('a missing column is reported with the headers that it may have', async () => {
+    await expect(parseContent('members', 'ลำดับ,อีเมล\n1,a@example.com')).rejects.toThrow(
+      /memberId may also be headed: .*รหัสสมาชิก/,
+    );
+  });
+
+  test('a price file is refused as holidays', async () => {
+    await expect(parseContent('holidays', 'symbol,date,close,volume\nA,2026-08-07,1,1')).rejects.toThrow(
+      'The header is that of prices',
+    );
+  });
+
+  test('an identifier that a spreadsheet shortened is refused', async () => {
+    const { issues } = await parseContent('members', 'memberId,email\n4.56789E+11,a@example.com');
+    expect(issues).toEqual([{ location: 'line 2', message: expect.stringContaining('has lost digits') }]);
+  });
+
+  test('a two-digit Buddhist year that a spreadsheet moved to the 1900s is refused', async () => {
+    const { issues } = await parseContent('holidays', 'date\n25/04/1969');
+    expect(issues).toEqual([{ location: 'line 2', message: expect.stringContaining('four digits') }]);
+  });
+
+  test.each(['5:1', '5:01', '05:01:00'])('the ratio %s is 5:1', async (ratio) => {
+    const [action] = await parseRecords('actions', `symbol,type,exDate,ratio\nA,XR,2026-08-07,${ratio}`);
+    expect(action.ratio).toBe('5:1');
+  });
+
+  test('a unit per share in a header changes nothing', async () => {
+    const [action] = await parseRecords('actions', 'symbol,type,exDate,เงินปันผล (บาท/หุ้น)\nA,XD,2026-08-07,1.3');
+    expect(action.amountPerShare).toBe(1.3);
+  });
+});
+
 describe('company lists', () => {
   test("the exchange's .xls is an HTML table in windows-874", async () => {
     const html = `<table><tr><td><strong>รายชื่อบริษัท<strong></td></tr>
@@ -144,17 +247,6 @@ describe('company lists', () => {
       <tr><td>A&B</td><td>บริษัท เอ จำกัด</td><td>mai</td><td>บริการ</td><td><div align="center">-</div></td></tr></table>`;
     expect(await parseRecords('securities', encodeWindows874(html), { name: 'list.xls' })).toEqual([
       { symbol: 'A&B', nameTh: 'บริษัท เอ จำกัด', market: 'alt', sector: 'บริการ' },
-    ]);
-  });
-
-  test('a boolean cell of a workbook is the symbol TRUE', async () => {
-    const workbook = createWorkbook([
-      ['Listed companies'],
-      ['Symbol', 'Company', 'Market'],
-      [true, 'Truth Telecom', 'SET'],
-    ]);
-    expect(await parseRecords('securities', workbook, { name: 'list.xlsx' })).toEqual([
-      { symbol: 'TRUE', nameEn: 'Truth Telecom', market: 'main' },
     ]);
   });
 

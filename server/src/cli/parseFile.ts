@@ -1,21 +1,19 @@
 import { MAX_OFFICE_RECORD_COUNT } from '@tonkla/domain/schemas/office';
 
 import type { Fields, ImportKind } from './kinds/importKind';
+import { countFilledCells, type FieldDefaults, type Header, type LocatedRows, locateRows } from './locateRows';
 import { getCellText, parseCell, type Column, type FileConventions } from './table/columns';
 import { inferDateOrder, type DateOrder } from './table/dateCells';
 import { FileError, type RowIssue } from './table/fileError';
 import { bindColumns, type ColumnBinding } from './table/header';
 import { inferDecimalSeparator } from './table/numberCells';
-import { MAX_HEADER_ROW_INDEX, readTable, type TableRow } from './table/readTable';
-
-const TOTAL_LABEL_PATTERN = /^(Total|Grand [Tt]otal|รวม|รวมทั้งสิ้น)$/;
-const NOTE_PATTERN = /^[*#]|^\D+:\s|^หมายเหตุ/;
+import { readTables } from './table/readTables';
+import type { TableRow } from './table/types';
 
 export interface ParseOptions {
   encoding?: string;
   dateOrder?: DateOrder;
-  /** Values for fields that the file has no column for. */
-  defaults?: Record<string, string | undefined>;
+  defaults?: FieldDefaults;
 }
 
 export interface ParsedFile {
@@ -23,60 +21,21 @@ export interface ParsedFile {
   issues: RowIssue[];
   skippedRowCount: number;
   ignoredHeaders: string[];
-}
-
-interface Header {
-  row: TableRow;
-  bindings: ColumnBinding[];
+  ignoredSheetNames: string[];
 }
 
 interface ColumnReader extends ColumnBinding {
   readCell(cell: unknown): unknown;
 }
 
-function countFilledCells(cells: unknown[]): number {
-  return cells.filter((cell) => getCellText(cell) !== '').length;
-}
-
-/** Finds the row that matches the most columns, and checks that it has every required one. */
-function findHeader(rows: TableRow[], { columns }: ImportKind, { defaults = {} }: ParseOptions): Header {
-  const [header] = rows
-    .slice(0, MAX_HEADER_ROW_INDEX)
-    .map((row) => ({ row, bindings: bindColumns(row.cells, columns) }))
-    .sort((left, right) => right.bindings.length - left.bindings.length);
-  if (!header) throw new FileError('The file is empty');
-
-  const missingFields = Object.keys(columns).filter(
-    (field) =>
-      columns[field]?.required && !defaults[field] && !header.bindings.some((binding) => binding.field === field),
-  );
-  if (missingFields.length > 0) {
-    const names = missingFields.map((field) => (field in defaults ? `${field} (or pass --${field})` : field));
-    throw new FileError(`${header.row.location}: The header has no column for ${names.join(', ')}`);
-  }
-  const ambiguousBinding = header.bindings.find((binding) => binding.isAmbiguous);
-  if (ambiguousBinding) throw new FileError(`${header.row.location}: Two columns are named ${ambiguousBinding.field}`);
-  return header;
-}
-
-/** Drops the title rows, repeats of the header from joined files, and a closing total or note such as "Source: …". */
-function selectDataRows(rows: TableRow[], header: Header): TableRow[] {
-  const headerTexts = header.row.cells.map(getCellText);
-  const isHeader = ({ cells }: TableRow): boolean =>
-    headerTexts.every((text, index) => getCellText(cells[index]) === text);
-  const isFooter = ({ cells }: TableRow): boolean =>
-    TOTAL_LABEL_PATTERN.test(getCellText(cells[0])) ||
-    (countFilledCells(cells) === 1 && NOTE_PATTERN.test(getCellText(cells[0])));
-
-  const dataRows = rows.slice(rows.indexOf(header.row) + 1).filter((row) => !isHeader(row));
-  return dataRows.slice(0, dataRows.findLastIndex((row) => !isFooter(row)) + 1);
-}
-
-function inferConventions(rows: TableRow[], { bindings }: Header, { dateOrder }: ParseOptions): FileConventions {
+function inferConventions(tables: LocatedRows[], { dateOrder }: ParseOptions): FileConventions {
   const collectTexts = (...types: Column['type'][]): string[] =>
-    bindings
-      .filter((binding) => types.includes(binding.column.type))
-      .flatMap((binding) => [...new Set(rows.map((row) => row.cells[binding.cellIndex]))])
+    tables
+      .flatMap(({ header, dataRows }) =>
+        header.bindings
+          .filter((binding) => types.includes(binding.column.type))
+          .flatMap((binding) => [...new Set(dataRows.map((row) => row.cells[binding.cellIndex]))]),
+      )
       .filter((cell) => typeof cell === 'string')
       .map(getCellText);
   return {
@@ -168,6 +127,12 @@ function applyRecordFilter(kind: ImportKind, parsedFile: ParsedFile): ParsedFile
   };
 }
 
+function listIgnoredHeaders({ header }: LocatedRows): string[] {
+  return header.row.cells
+    .map(getCellText)
+    .filter((text, index) => text && !header.bindings.some((binding) => binding.cellIndex === index));
+}
+
 /** Turns a file into records of `kind`. A bad row becomes an issue; a problem with the whole file throws a FileError. */
 export async function parseFile(
   name: string,
@@ -175,39 +140,38 @@ export async function parseFile(
   kind: ImportKind,
   options: ParseOptions = {},
 ): Promise<ParsedFile> {
-  const table = await readTable(
+  const tables = await readTables(
     { name, bytes, encoding: options.encoding },
     (cells) => bindColumns(cells, kind.columns).length,
   );
-  const filledRows = table.filter((row) => row.cells.some((cell) => getCellText(cell) !== ''));
-  const header = findHeader(filledRows, kind, options);
-  const dataRows = selectDataRows(filledRows, header);
-  if (dataRows.length === 0) throw new FileError('The file has no rows below its header');
-  if (dataRows.length > MAX_OFFICE_RECORD_COUNT) {
-    throw new FileError(`Holds ${dataRows.length} rows; the limit is ${MAX_OFFICE_RECORD_COUNT}. Split the file`);
+  const { locatedTables, ignoredSheetNames } = locateRows(tables, kind, options.defaults);
+  const rowCount = locatedTables.reduce((sum, table) => sum + table.dataRows.length, 0);
+  if (rowCount === 0) throw new FileError('The file has no rows below its header');
+  if (rowCount > MAX_OFFICE_RECORD_COUNT) {
+    throw new FileError(`Holds ${rowCount} rows; the limit is ${MAX_OFFICE_RECORD_COUNT}. Split the file`);
   }
 
-  const conventions = inferConventions(dataRows, header, options);
-  const readers = header.bindings.map((binding) => createColumnReader(binding, conventions));
+  const conventions = inferConventions(locatedTables, options);
   const defaultValues = parseDefaults(kind, options, conventions);
-  const ignoredHeaders = header.row.cells
-    .map(getCellText)
-    .filter((text, index) => text && !header.bindings.some((binding) => binding.cellIndex === index));
-  const parsedFile: ParsedFile = { records: [], issues: [], skippedRowCount: 0, ignoredHeaders };
+  const ignoredHeaders = [...new Set(locatedTables.flatMap(listIgnoredHeaders))];
+  const parsedFile: ParsedFile = { records: [], issues: [], skippedRowCount: 0, ignoredHeaders, ignoredSheetNames };
 
-  for (const row of dataRows) {
-    try {
-      const rowFields = parseRow(row, header, readers);
-      for (const [field, value] of defaultValues) rowFields[field] ??= value;
-      const records = kind.toRecords?.(rowFields) ?? [rowFields];
-      if (records.length === 0) parsedFile.skippedRowCount += 1;
-      for (const fields of records) {
-        validateRecord(kind, fields);
-        parsedFile.records.push({ location: row.location, fields });
+  for (const { header, dataRows } of locatedTables) {
+    const readers = header.bindings.map((binding) => createColumnReader(binding, conventions));
+    for (const row of dataRows) {
+      try {
+        const rowFields = parseRow(row, header, readers);
+        for (const [field, value] of defaultValues) rowFields[field] ??= value;
+        const records = kind.toRecords?.(rowFields) ?? [rowFields];
+        if (records.length === 0) parsedFile.skippedRowCount += 1;
+        for (const fields of records) {
+          validateRecord(kind, fields);
+          parsedFile.records.push({ location: row.location, fields });
+        }
+      } catch (error) {
+        if (!(error instanceof FileError)) throw error;
+        parsedFile.issues.push({ location: row.location, message: error.message });
       }
-    } catch (error) {
-      if (!(error instanceof FileError)) throw error;
-      parsedFile.issues.push({ location: row.location, message: error.message });
     }
   }
   return applyRecordFilter(kind, parsedFile);

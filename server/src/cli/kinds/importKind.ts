@@ -26,4 +26,12 @@ export const DATE_COLUMN: Column = {
   aliases: ['DTYYYYMMDD', 'trade date', 'trading date', 'datetime', 'วันที่'],
 };
 
-export const PAYMENT_DATE_ALIASES = ['payment date', 'pay date', 'วันที่จ่าย', 'วันจ่าย', 'วันที่จ่ายเงินปันผล', 'วันจ่ายปันผล'];
+export const PAYMENT_DATE_ALIASES = [
+  'payment date',
+  'pay date',
+  'วันที่จ่าย',
+  'วันจ่าย',
+  'วันที่จ่ายเงินปันผล',
+  'วันจ่ายปันผล',
+  'วันที่จ่ายเงิน',
+];

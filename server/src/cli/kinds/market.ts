@@ -42,6 +42,9 @@ export const holidaysKind: ImportKind = {
   },
 };
 
+/** A spreadsheet takes the ratio 5:1 for a time, and saves it as 5:01 or 05:01:00. */
+const RATIO_AS_TIME_PATTERN = /^0?(\d+):0?(\d+)(:00)?$/;
+
 export const actionsKind: ImportKind = {
   schema: CorporateActionRecordSchema,
   columns: {
@@ -61,7 +64,11 @@ export const actionsKind: ImportKind = {
       },
     },
     mark: { type: 'text' },
-    exDate: { type: 'date', required: true, aliases: ['ex dividend date', 'x date', 'xd date', 'วันที่ขึ้นเครื่องหมาย'] },
+    exDate: {
+      type: 'date',
+      required: true,
+      aliases: ['ex dividend date', 'x date', 'xd date', 'วันที่ขึ้นเครื่องหมาย', 'วันขึ้นเครื่องหมาย'],
+    },
     paymentDate: { type: 'date', aliases: PAYMENT_DATE_ALIASES },
     amountPerShare: {
       type: 'number',
@@ -71,6 +78,7 @@ export const actionsKind: ImportKind = {
     splitFactor: { type: 'number' },
   },
   toRecords(fields) {
+    if (typeof fields.ratio === 'string') fields.ratio = fields.ratio.replace(RATIO_AS_TIME_PATTERN, '$1:$2');
     const { data: mark } = OtherMarkSchema.safeParse(fields.type);
     return [mark ? { ...fields, type: 'other', mark } : fields];
   },
@@ -88,9 +96,9 @@ export const fxKind: ImportKind = {
   schema: FxRateRecordSchema,
   columns: {
     date: DATE_COLUMN,
-    base: { type: 'text', aliases: ['from'] },
-    quote: { type: 'text', aliases: ['to'] },
-    rate: { type: 'number', aliases: ['อัตราแลกเปลี่ยน'] },
+    base: { type: 'text', aliases: ['from', 'สกุลเงิน', 'จากสกุลเงิน', 'สกุลเงินหลัก'] },
+    quote: { type: 'text', aliases: ['to', 'เป็นสกุลเงิน', 'สกุลเงินอ้างอิง'] },
+    rate: { type: 'number', aliases: ['อัตราแลกเปลี่ยน', 'อัตรา'] },
     ...CURRENCY_COLUMNS,
   },
   toRecords({ date, base, quote, rate, ...ratesByCurrency }) {

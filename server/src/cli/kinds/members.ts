@@ -65,10 +65,17 @@ export const paymentsKind: ImportKind = {
       choices: { dividend: ['เงินปันผล'], interest: ['ดอกเบี้ย'] },
     },
     payDate: { type: 'date', required: true, aliases: [...PAYMENT_DATE_ALIASES, 'date', 'วันที่'] },
-    gross: { type: 'number', required: true, aliases: ['gross amount', 'ยอดก่อนหักภาษี'] },
+    gross: {
+      type: 'number',
+      required: true,
+      aliases: ['gross amount', 'ยอดก่อนหักภาษี', 'จำนวนเงินก่อนหักภาษี', 'เงินได้พึงประเมิน'],
+    },
     taxWithheld: { type: 'number', required: true, aliases: ['withholding tax', 'tax', 'ภาษีหัก ณ ที่จ่าย'] },
-    net: { type: 'number', aliases: ['net amount', 'ยอดสุทธิ', 'สุทธิ'] },
-    corporateTaxRate: { type: 'number', aliases: ['corporate tax rate %', 'corporate rate', 'อัตราภาษีนิติบุคคล'] },
+    net: { type: 'number', aliases: ['net amount', 'ยอดสุทธิ', 'จำนวนเงินสุทธิ', 'สุทธิ'] },
+    corporateTaxRate: {
+      type: 'number',
+      aliases: ['corporate tax rate %', 'corporate rate', 'อัตราภาษีนิติบุคคล', 'อัตราภาษีเงินได้นิติบุคคล'],
+    },
   },
 };
 

@@ -3,15 +3,19 @@ import { DirectoryRecordSchema } from '@tonkla/domain/schemas/directory';
 import { EventRecordSchema } from '@tonkla/domain/schemas/events';
 import { NewsRecordSchema } from '@tonkla/domain/schemas/news';
 
-import type { ImportKind } from './importKind';
+import { type ImportKind, SYMBOL_COLUMN } from './importKind';
 import type { Column } from '../table/columns';
 
 const ID_COLUMN: Column = { type: 'text', required: true, aliases: ['รหัส'] };
-const TITLE_COLUMN: Column = { type: 'localizedText', required: true, aliases: ['title', 'name', 'หัวข้อ', 'ชื่อ'] };
+const TITLE_COLUMN: Column = {
+  type: 'localizedText',
+  required: true,
+  aliases: ['title', 'name', 'ชื่อเรื่อง', 'ชื่อกิจกรรม', 'หัวข้อข่าว', 'หัวข้อ', 'ชื่อ'],
+};
 const BODY_COLUMN: Column = { type: 'localizedText', aliases: ['description', 'เนื้อหา', 'รายละเอียด'] };
 const PUBLISHED_AT_COLUMN: Column = { type: 'instant', required: true, aliases: ['date', 'วันที่เผยแพร่', 'วันที่'] };
-const STARTS_AT_COLUMN: Column = { type: 'instant', aliases: ['start', 'เริ่ม', 'เวลาเริ่ม'] };
-const ENDS_AT_COLUMN: Column = { type: 'instant', aliases: ['end', 'สิ้นสุด', 'เวลาสิ้นสุด'] };
+const STARTS_AT_COLUMN: Column = { type: 'instant', aliases: ['start', 'เริ่ม', 'เวลาเริ่ม', 'วันที่เริ่ม'] };
+const ENDS_AT_COLUMN: Column = { type: 'instant', aliases: ['end', 'สิ้นสุด', 'เวลาสิ้นสุด', 'วันที่สิ้นสุด'] };
 
 export const newsKind: ImportKind = {
   schema: NewsRecordSchema,
@@ -59,10 +63,10 @@ export const contentKind: ImportKind = {
     },
     title: TITLE_COLUMN,
     body: BODY_COLUMN,
-    topics: { type: 'list' },
-    symbol: { type: 'text' },
+    topics: { type: 'list', aliases: ['รหัสหัวข้อ'] },
+    symbol: { ...SYMBOL_COLUMN, required: false },
     durationSec: { type: 'number' },
-    mediaUrl: { type: 'text' },
+    mediaUrl: { type: 'text', aliases: ['ลิงก์วิดีโอ'] },
     thumbnailUrl: { type: 'text' },
     lessons: { type: 'list' },
     startsAt: STARTS_AT_COLUMN,
@@ -75,7 +79,7 @@ export const playlistsKind: ImportKind = {
   columns: {
     id: ID_COLUMN,
     title: TITLE_COLUMN,
-    contentIds: { type: 'list', required: true },
+    contentIds: { type: 'list', required: true, aliases: ['รหัสเนื้อหา'] },
     sortOrder: { type: 'number' },
   },
 };
@@ -86,10 +90,15 @@ export const directoryKind: ImportKind = {
   schema: DirectoryRecordSchema,
   columns: {
     id: ID_COLUMN,
-    kind: { type: 'text', required: true, choices: { partnerApp: ['partner'], channel: [], wifi: [] } },
+    kind: {
+      type: 'text',
+      required: true,
+      aliases: ['type', 'ประเภท'],
+      choices: { partnerApp: ['partner', 'แอปพันธมิตร'], channel: ['ช่องทาง'], wifi: [] },
+    },
     name: TITLE_COLUMN,
     description: BODY_COLUMN,
-    url: { type: 'text', aliases: ['deep link', 'link'] },
+    url: { type: 'text', aliases: ['deep link', 'link', 'ลิงก์'] },
     appStoreUrl: { type: 'text' },
     playStoreUrl: { type: 'text' },
     logoUrl: { type: 'text' },

@@ -28,6 +28,9 @@ const EMPTY_PATTERN = /^[-–—]?$/;
 /** Only outside text columns, where such a word can be a symbol. */
 const MISSING_VALUE_PATTERN = /^(#?n\/?a|null|nan|none)$/i;
 
+/** How Excel saves a long identifier that it took for a number. */
+const SHORTENED_NUMBER_PATTERN = /^\d(\.\d+)?E\+\d\d$/;
+
 /** Reduces a header or a choice to its letters and digits, so that `<Ex-Date>` matches `exDate`. */
 export function normalizeLabel(label: string): string {
   return label
@@ -58,6 +61,9 @@ export function parseCell(cell: unknown, { type, choices }: Column, conventions:
 
   const text = getCellText(cell);
   if (EMPTY_PATTERN.test(text)) return undefined;
+  if (type === 'text' && SHORTENED_NUMBER_PATTERN.test(text)) {
+    throw new FileError(`"${text}" has lost digits in a spreadsheet. Format the column as text and enter it again`);
+  }
   if (type === 'text' || type === 'localizedText') return choices ? parseChoice(text, choices) : text;
   if (MISSING_VALUE_PATTERN.test(text)) return undefined;
 

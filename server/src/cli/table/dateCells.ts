@@ -24,6 +24,9 @@ const NAME_THEN_DAY_PATTERN = /^(?<name>[^-/\d\s,]+)[-/\s]*(?<day>\d{1,2})(?:st|
 const MAX_PAST_YEARS = 30;
 const MAX_FUTURE_YEARS = 10;
 
+/** Thai share trading began in this year. Excel reads the Buddhist year 69, for 2569, as 1969. */
+const FIRST_TRADING_YEAR = 1975;
+
 function normalizeMonthName(name: string): string {
   return name.replaceAll('.', '').toLowerCase();
 }
@@ -111,6 +114,9 @@ export function parseInstantCell(cellText: string, dateOrder: DateOrder | undefi
   const date = `${year > 2400 ? year - BUDDHIST_ERA_OFFSET : year}-${padNumber(month)}-${padNumber(day)}`;
   if (!CalendarDateSchema.safeParse(date).success) {
     throw new FileError(`"${cellText}" is not a date such as 2026-08-07, 7/8/2569 or 7 Aug 2026`);
+  }
+  if (year < FIRST_TRADING_YEAR) {
+    throw new FileError(`"${cellText}" is before ${FIRST_TRADING_YEAR}. Enter a Buddhist year with four digits`);
   }
   const instant = `${date}T${extractTimeOfDay(text) ?? '00:00'}:${seconds}${normalizeOffset(offset)}`;
   if (!InstantSchema.safeParse(instant).success) throw new FileError(`"${cellText}" has an invalid time`);

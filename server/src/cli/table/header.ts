@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from '@tonkla/domain/language';
 
 import { getCellText, normalizeLabel, type Column, type Columns } from './columns';
 
-const UNIT_SUFFIX_PATTERN = /\s*[([](บาท|หุ้น|หน่วย|thb|baht|shares|฿)[)\]]$/i;
+const UNIT_SUFFIX_PATTERN = /\s*[([](บาท|หุ้น|หน่วย|thb|baht|shares|฿)(\s?(\/|ต่อ|per)\s?(หุ้น|หน่วย|share|unit))?[)\]]$/i;
 
 export interface ColumnBinding {
   field: string;

@@ -2,20 +2,16 @@ import path from 'node:path';
 
 import { parse as parseHtml } from 'node-html-parser';
 import Papa from 'papaparse';
-import { readSheet } from 'read-excel-file/node';
 import { z } from 'zod';
 
 import { FileError } from './fileError';
+import { readWorkbook } from './readWorkbook';
+import type { Table, TableRow } from './types';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** How many title rows may precede the header. */
 export const MAX_HEADER_ROW_INDEX = 30;
-
-export interface TableRow {
-  location: string;
-  cells: unknown[];
-}
 
 interface TableFile {
   name: string;
@@ -99,21 +95,6 @@ function readHtmlTable(rawHtml: string): TableRow[] {
   }));
 }
 
-/** Excel stores wall-clock time, which read-excel-file returns in a Date's UTC fields with a floating-point error. */
-function formatExcelDate(date: Date): string {
-  return new Date(Math.round(date.getTime() / 1000) * 1000).toISOString().slice(0, 19);
-}
-
-async function readWorkbook(bytes: Buffer): Promise<TableRow[]> {
-  const sheet = await readSheet(bytes).catch((error: Error) => {
-    throw new FileError(`Is not an .xlsx workbook (${error.message})`);
-  });
-  return sheet.map((cells: unknown[], index) => ({
-    location: `line ${index + 1}`,
-    cells: cells.map((cell) => (cell instanceof Date ? formatExcelDate(cell) : cell)),
-  }));
-}
-
 function parseJsonRecords(text: string): Record<string, unknown>[] {
   try {
     return z.array(z.record(z.string(), z.unknown())).parse(JSON.parse(text));
@@ -134,16 +115,16 @@ function readJsonRecords(text: string): TableRow[] {
   return [{ location: 'keys', cells: keys }, ...rows];
 }
 
-/** Reads a file of any supported format as rows of cells. The keys of JSON records become a header row. */
-export async function readTable({ name, bytes, encoding }: TableFile, scoreHeader: HeaderScorer): Promise<TableRow[]> {
+/** Reads a file of any supported format as tables of cells. The keys of JSON records become a header row. */
+export async function readTables({ name, bytes, encoding }: TableFile, scoreHeader: HeaderScorer): Promise<Table[]> {
   switch (path.extname(name).toLowerCase()) {
     case '.xlsx':
       return readWorkbook(bytes);
     case '.xls':
-      return readHtmlTable(decodeText(bytes, encoding ?? 'windows-874'));
+      return [{ rows: readHtmlTable(decodeText(bytes, encoding ?? 'windows-874')) }];
     case '.json':
-      return readJsonRecords(decodeText(bytes, encoding ?? 'utf-8'));
+      return [{ rows: readJsonRecords(decodeText(bytes, encoding ?? 'utf-8')) }];
     default:
-      return readDelimitedText(decodeText(bytes, encoding ?? 'utf-8'), scoreHeader);
+      return [{ rows: readDelimitedText(decodeText(bytes, encoding ?? 'utf-8'), scoreHeader) }];
   }
 }
