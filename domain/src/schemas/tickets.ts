@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { normalizeDigits } from '../numberInput';
 import { createLocalizedTextSchema, createTextSchema, InstantSchema } from './common';
+import { UserSchema } from './member';
 
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -74,10 +75,12 @@ export const TicketSchema = z.object({
 });
 export type Ticket = z.infer<typeof TicketSchema>;
 
-export const OfficeTicketSchema = TicketSchema.extend({ memberId: z.string().nullable(), email: z.string() });
+export const OfficeTicketSchema = TicketSchema.extend(
+  UserSchema.pick({ memberId: true, email: true, name: true, phone: true, language: true }).shape,
+);
 export type OfficeTicket = z.infer<typeof OfficeTicketSchema>;
 
-export const OfficeTicketsQuerySchema = z.object({ status: z.enum(TICKET_STATUSES).default('open') });
+export const OfficeTicketsQuerySchema = z.object({ status: z.enum(TICKET_STATUSES).optional() });
 
 export const TicketReplySchema = z.object({
   reply: createLocalizedTextSchema(MAX_MESSAGE_LENGTH),

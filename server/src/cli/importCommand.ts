@@ -15,8 +15,20 @@ const MAX_PRINTED_ISSUE_COUNT = 20;
 /** A larger file takes over a second, so its steps are announced. */
 const LARGE_FILE_BYTES = 1_000_000;
 
+const KINDS_WITHDRAWABLE_BY_FILE: ImportKindName[] = [
+  'prices',
+  'actions',
+  'holidays',
+  'fx',
+  'members',
+  'holdings',
+  'payments',
+  'holder-registrations',
+];
+
 interface ImportOptions {
   dryRun?: boolean;
+  withdraw?: boolean;
   encoding?: string;
   dateFormat?: DateOrder;
   symbol?: string;
@@ -37,6 +49,11 @@ function createRowsError(issues: RowIssue[]): FileError {
   return new FileError(lines.join('\n'));
 }
 
+function describeOperation({ dryRun, withdraw }: ImportOptions): string {
+  if (withdraw) return dryRun ? 'would withdraw' : 'withdrew';
+  return dryRun ? 'would import' : 'imported';
+}
+
 function describeIgnored(label: string, names: string[]): string[] {
   return names.length > 0 ? [`Ignored ${label}: ${names.join(', ')}`] : [];
 }
@@ -48,7 +65,7 @@ async function importFile(
   file: string,
   options: ImportOptions,
 ): Promise<string[]> {
-  const { dryRun, encoding, dateFormat: dateOrder, symbol, type, source } = options;
+  const { dryRun, withdraw, encoding, dateFormat: dateOrder, symbol, type, source } = options;
   // npm runs scripts from the project root, and records the caller's directory in INIT_CWD.
   const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '', file)).catch((error: Error) => {
     throw new FileError(error.message);
@@ -65,7 +82,8 @@ async function importFile(
 
   if (isLarge) console.error(`${file}: sending ${formatInteger(parsed.records.length)} records…`);
   const records = parsed.records.map((record) => record.fields);
-  const result = await client.putRecords(kind, records, dryRun).catch((error: unknown) => {
+  const sendRecords = withdraw ? client.withdrawRecords : client.putRecords;
+  const result = await sendRecords(kind, records, dryRun).catch((error: unknown) => {
     if (!(error instanceof OfficeRefusal) || ![409, 413, 422].includes(error.statusCode)) throw error;
     const issues = error.issues.map(({ index, message }) => ({
       location: parsed.records[index]?.location ?? '',
@@ -75,7 +93,7 @@ async function importFile(
   });
 
   const skippedCount = formatInteger(result.skippedCount + parsed.skippedRowCount);
-  const summary = `${dryRun ? 'would import' : 'imported'} ${formatInteger(result.acceptedCount)}, skipped ${skippedCount}`;
+  const summary = `${describeOperation(options)} ${formatInteger(result.acceptedCount)}, skipped ${skippedCount}`;
   return [
     summary,
     ...result.warnings,
@@ -91,12 +109,18 @@ export function registerImportCommand(program: Command, createClient: () => Offi
     .addArgument(new Argument('<kind>', 'what the files hold').choices(Object.keys(IMPORT_KINDS)))
     .argument('<files...>')
     .option('--dry-run', 'check the files and write nothing')
+    .option('--withdraw', 'take back the records of files that were imported by mistake')
     .option('--encoding <label>', 'text encoding, such as windows-874 (default: utf-8)')
     .option('--date-format <order>', 'dmy or mdy, for dates that could be either', parseDateFormat)
     .option('--symbol <symbol>', 'for a file without a symbol column')
     .option('--type <type>', 'for a file without a type column')
     .option('--source <source>', 'for a file without a source column')
     .action(async (kind: ImportKindName, files: string[], options: ImportOptions) => {
+      if (options.withdraw && !KINDS_WITHDRAWABLE_BY_FILE.includes(kind)) {
+        throw new Error(
+          `--withdraw applies to ${KINDS_WITHDRAWABLE_BY_FILE.join(', ')}. See also the withdraw command`,
+        );
+      }
       const client = createClient();
       for (const [index, file] of files.entries()) {
         const progress = files.length > 1 ? `[${index + 1}/${files.length}] ` : '';

@@ -53,6 +53,19 @@ test('a row that the server refuses is named by file and line, and nothing is wr
   expect(await getQuotes('BBB')).toEqual([]);
 });
 
+test("--withdraw takes a file's records back", async () => {
+  await importPrices('CCC,2026-08-07,50,100');
+  expect((await importPrices('CCC,2026-08-07,50,100', '--withdraw')).stdout).toContain('withdrew 1, skipped 0');
+  expect(await getQuotes('CCC')).toEqual([]);
+});
+
+test('a command names what it could not find', async () => {
+  expect(await runOffice(['withdraw', 'news', 'N9'])).toMatchObject({
+    exitCode: 1,
+    stderr: 'There is no record N9 in news\n',
+  });
+});
+
 test('--dry-run writes nothing', async () => {
   expect((await importPrices('CCC,2026-08-07,50,100', '--dry-run')).stdout).toContain('would import 1');
   expect(await getQuotes('CCC')).toEqual([]);

@@ -24,6 +24,7 @@ export interface OfficeClient {
   /** `path` is relative to `/office`. Resolves to the parsed response body, if there is one. */
   sendRequest(method: 'GET' | 'POST' | 'PUT' | 'DELETE', path: string, body?: unknown): Promise<unknown>;
   putRecords(kind: string, records: unknown[], dryRun?: boolean): Promise<OfficeWriteResult>;
+  withdrawRecords: OfficeClient['putRecords'];
 }
 
 export function createOfficeClient({ API_URL, OFFICE_KEY }: z.infer<typeof OfficeSettingsSchema>): OfficeClient {
@@ -44,10 +45,10 @@ export function createOfficeClient({ API_URL, OFFICE_KEY }: z.infer<typeof Offic
     throw new OfficeRefusal(refusal?.message ?? `HTTP status ${response.status}`, response.status, refusal?.issues);
   };
 
-  return {
-    sendRequest,
-    async putRecords(kind, records, dryRun = false) {
-      return OfficeWriteResultSchema.parse(await sendRequest('PUT', `/${kind}?dryRun=${dryRun}`, records));
-    },
-  };
+  const createRecordSender =
+    (method: 'PUT' | 'DELETE'): OfficeClient['putRecords'] =>
+    async (kind, records, dryRun = false) =>
+      OfficeWriteResultSchema.parse(await sendRequest(method, `/${kind}?dryRun=${dryRun}`, records));
+
+  return { sendRequest, putRecords: createRecordSender('PUT'), withdrawRecords: createRecordSender('DELETE') };
 }

@@ -1,7 +1,8 @@
 import { TICKET_STATUSES, type TicketStatus } from '@tonkla/domain/schemas/tickets';
 import { Argument, Option, type Command } from 'commander';
 
-import type { OfficeClient } from './officeClient';
+import { IMPORT_KINDS } from './kinds';
+import { type OfficeClient, OfficeRefusal } from './officeClient';
 
 const WITHDRAWABLE_KINDS = [
   'news',
@@ -16,11 +17,11 @@ const WITHDRAWABLE_KINDS = [
 ];
 
 interface StatusOptions {
-  status: TicketStatus;
+  status?: TicketStatus;
 }
 
-function createStatusOption(defaultStatus: TicketStatus): Option {
-  return new Option('--status <status>').choices(TICKET_STATUSES).default(defaultStatus);
+function createStatusOption(description: string): Option {
+  return new Option('--status <status>', description).choices(TICKET_STATUSES);
 }
 
 export function registerServiceCommands(program: Command, createClient: () => OfficeClient): void {
@@ -29,37 +30,57 @@ export function registerServiceCommands(program: Command, createClient: () => Of
     console.log(responseBody === undefined ? 'Done.' : JSON.stringify(responseBody, null, 2));
   }
 
+  /** `target` names what a 404 response did not find. */
+  async function printResponseFor(target: string, ...request: Parameters<OfficeClient['sendRequest']>): Promise<void> {
+    await printResponse(...request).catch((error: unknown) => {
+      throw error instanceof OfficeRefusal && error.statusCode === 404 ? new Error(`There is no ${target}`) : error;
+    });
+  }
+
   program
     .command('withdraw')
-    .description('withdraw one record')
-    .addArgument(new Argument('<kind>').choices(WITHDRAWABLE_KINDS))
+    .description('withdraw one record; a coming event is cancelled, and its registrants are told')
+    .addArgument(new Argument('<kind>', 'what to withdraw').choices(WITHDRAWABLE_KINDS))
     .argument('<id>')
-    .action((kind: string, id: string) => printResponse('DELETE', `/${kind}/${encodeURIComponent(id)}`));
+    .action((kind: string, id: string) =>
+      printResponseFor(`record ${id} in ${kind}`, 'DELETE', `/${kind}/${encodeURIComponent(id)}`),
+    );
 
   program
     .command('registrants <eventId>')
     .description("list an event's registrations")
-    .action((eventId: string) => printResponse('GET', `/events/${encodeURIComponent(eventId)}/registrations`));
+    .action((eventId: string) =>
+      printResponseFor(`event ${eventId}`, 'GET', `/events/${encodeURIComponent(eventId)}/registrations`),
+    );
 
   program
     .command('attend <eventId> <registrationIds...>')
     .description('mark registrations as attended')
     .action((eventId: string, registrationIds: string[]) =>
-      printResponse('POST', `/events/${encodeURIComponent(eventId)}/attendance`, { registrationIds }),
+      printResponseFor(`event ${eventId}`, 'POST', `/events/${encodeURIComponent(eventId)}/attendance`, {
+        registrationIds,
+      }),
     );
 
   program
     .command('tickets')
     .description('list support messages and holder requests, oldest first')
-    .addOption(createStatusOption('open'))
-    .action(({ status }: StatusOptions) => printResponse('GET', `/tickets?status=${status}`));
+    .addOption(createStatusOption('by default, open and inProgress'))
+    .action(({ status }: StatusOptions) =>
+      printResponse('GET', `/tickets?${new URLSearchParams(status ? { status } : {})}`),
+    );
 
   program
     .command('reply <reference> <text>')
     .description('reply to a support message or holder request')
-    .addOption(createStatusOption('completed'))
+    .addOption(createStatusOption("the ticket's new status").default('completed'))
     .action((reference: string, reply: string, { status }: StatusOptions) =>
-      printResponse('PUT', `/tickets/${encodeURIComponent(reference)}/reply`, { reply, status }),
+      printResponseFor(
+        `ticket with the reference ${reference}`,
+        'PUT',
+        `/tickets/${encodeURIComponent(reference)}/reply`,
+        { reply, status },
+      ),
     );
 
   program
@@ -70,15 +91,24 @@ export function registerServiceCommands(program: Command, createClient: () => Of
   program
     .command('delete-user <userId>')
     .description('carry out a pending deletion request; this cannot be undone')
-    .action((userId: string) => printResponse('POST', `/deletions/${encodeURIComponent(userId)}`));
+    .action((userId: string) =>
+      printResponseFor(
+        `pending deletion request of user ${userId}`,
+        'POST',
+        `/deletions/${encodeURIComponent(userId)}`,
+      ),
+    );
 
   program
     .command('readmit <memberId>')
     .description("let imports accept a deleted member's id again")
-    .action((memberId: string) => printResponse('DELETE', `/deleted-members/${encodeURIComponent(memberId)}`));
+    .action((memberId: string) =>
+      printResponseFor(`deleted member ${memberId}`, 'DELETE', `/deleted-members/${encodeURIComponent(memberId)}`),
+    );
 
   program
-    .command('writes [kind]')
+    .command('writes')
     .description('list the latest back-office writes')
+    .addArgument(new Argument('[kind]').choices([...Object.keys(IMPORT_KINDS), 'tickets']))
     .action((kind?: string) => printResponse('GET', `/writes?${new URLSearchParams(kind ? { kind } : {})}`));
 }

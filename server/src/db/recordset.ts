@@ -33,3 +33,21 @@ export async function upsertRows<Table extends keyof DB, Row extends object>(
     SELECT * FROM ${createRecordset(rows, columnTypes)}
     ON CONFLICT (${listColumns(key)}) DO UPDATE SET ${sql.join(assignments)}`.execute(db);
 }
+
+/** Deletes the rows of `table` whose `key` columns match one of `rows`. Resolves to how many of `rows` matched. */
+export async function deleteRows<Table extends keyof DB, Row extends object>(
+  db: Database,
+  table: Table,
+  rows: readonly Row[],
+  key: ColumnTypes<keyof Row & keyof DB[Table]>,
+): Promise<number> {
+  const storedColumns = sql.join(Object.keys(key).map((column) => sql.ref(`stored.${column}`)));
+  const {
+    rows: [result],
+  } = await sql<{ matchCount: number }>`
+    WITH keys AS (SELECT * FROM ${createRecordset(rows, key as object)}), deleted AS (
+      DELETE FROM ${sql.table(table)} stored WHERE (${storedColumns}) IN (TABLE keys) RETURNING ${storedColumns}
+    )
+    SELECT count(*)::integer AS match_count FROM keys JOIN deleted ON ROW(keys.*) = ROW(deleted.*)`.execute(db);
+  return result?.matchCount ?? 0;
+}

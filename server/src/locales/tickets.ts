@@ -1,5 +1,5 @@
 import type { Translations } from '@tonkla/domain/language';
-import type { Ticket } from '@tonkla/domain/schemas/tickets';
+import type { HolderRequestType, Ticket } from '@tonkla/domain/schemas/tickets';
 
 import type { MemberMail } from '../mail/mailQueue';
 
@@ -9,6 +9,12 @@ export function describeReply(reference: string): Translations {
   return { th: `แตะเพื่ออ่านคำตอบของคำขอ ${reference}`, en: `Tap to read our reply to request ${reference}.` };
 }
 
+const HOLDER_REQUEST_NAMES: Record<HolderRequestType, Translations> = {
+  addressChange: { th: 'เปลี่ยนที่อยู่', en: 'change your address' },
+  bankAccount: { th: 'เปลี่ยนบัญชีรับเงินปันผล', en: 'change the bank account for your dividends' },
+  paymentReissue: { th: 'ออกเช็คหรือโอนเงินใหม่', en: 'reissue a payment' },
+};
+
 /** A holder request's details, such as a bank account, are never mailed. */
 export function composeReceiptMail({ reference, type, details }: Ticket): MemberMail {
   const messageCopy = `${details.subject}\n\n${details.message}`;
@@ -16,8 +22,8 @@ export function composeReceiptMail({ reference, type, details }: Ticket): Member
     type === 'support'
       ? { th: `ข้อความของคุณ:\n\n${messageCopy}`, en: `Your message:\n\n${messageCopy}` }
       : {
-          th: 'หากคุณไม่ได้ส่งคำขอบริการผู้ถือหลักทรัพย์นี้ โปรดติดต่อเราทันที',
-          en: 'If you did not make this holder service request, contact us at once.',
+          th: `หากคุณไม่ได้ขอ${HOLDER_REQUEST_NAMES[type].th} โปรดติดต่อเราทันที`,
+          en: `If you did not ask us to ${HOLDER_REQUEST_NAMES[type].en}, contact us at once.`,
         };
   return {
     subject: { th: `ได้รับคำขอ ${reference} แล้ว`, en: `We received your request ${reference}` },

@@ -16,13 +16,15 @@ import {
   resetChangedAnnouncements,
   withdrawPublication,
 } from '../notifications/publications';
+import type { WriteOutcome } from '../office/officeKind';
 import { deduplicateById, type Indexed } from '../office/recordErrors';
+import { findUnknownReferences } from '../office/unknownReferences';
 
 export async function writeContent(
   { clock }: ServerContext,
   transaction: Database,
   records: Indexed<ContentRecord>[],
-): Promise<void> {
+): Promise<Partial<WriteOutcome>> {
   const rows = deduplicateById(records).map((record) => {
     const lessonSeconds = record.lessons.reduce((sum, lesson) => sum + (lesson.durationSec ?? 0), 0);
     const searchTerms = [record.title.th, record.title.en, record.symbol].map((term) =>
@@ -56,6 +58,11 @@ export async function writeContent(
   });
   await applyPublicationCorrections(transaction, 'content', rows, clock.now());
   await enqueueJob(transaction, 'announceContent');
+  return findUnknownReferences(
+    transaction,
+    'topics',
+    rows.flatMap((row) => row.topics),
+  );
 }
 
 export function announceContent(context: ServerContext): Promise<void> {
@@ -72,11 +79,19 @@ export function writeTopics(transaction: Database, records: Indexed<TopicRecord>
   });
 }
 
-export function writePlaylists(transaction: Database, records: Indexed<PlaylistRecord>[]): Promise<void> {
-  return upsertRows(transaction, 'playlists', deduplicateById(records), {
+export async function writePlaylists(
+  transaction: Database,
+  records: Indexed<PlaylistRecord>[],
+): Promise<Partial<WriteOutcome>> {
+  await upsertRows(transaction, 'playlists', deduplicateById(records), {
     key: { id: 'text' },
     values: { title: 'jsonb', contentIds: 'text[]', sortOrder: 'integer' },
   });
+  return findUnknownReferences(
+    transaction,
+    'content',
+    records.flatMap((record) => record.contentIds),
+  );
 }
 
 /** Withdraws content or a topic together with its follows. */

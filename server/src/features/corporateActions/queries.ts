@@ -4,12 +4,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
 import { deleteById } from '../../db/deleteById';
 import { toNullableNumber } from '../../db/numeric';
-import { upsertRows } from '../../db/recordset';
+import { deleteRows, upsertRows } from '../../db/recordset';
 import { createInvalidInputError } from '../../http/apiError';
 import { excludeUnknownSymbols } from '../market/knownSymbols';
 import { beginMarketRevision } from '../market/revisions';
 import type { WriteOutcome } from '../office/officeKind';
-import { deduplicateRecords, type Indexed } from '../office/recordErrors';
+import { deduplicateById, type Indexed } from '../office/recordErrors';
 
 const MAX_ACTIONS_PER_RESPONSE = 10_000;
 
@@ -39,16 +39,16 @@ export async function listCorporateActions(
   }));
 }
 
+function identifyAction(record: Indexed<CorporateActionRecord>): Indexed<CorporateActionRecord> & { id: string } {
+  return { ...record, id: record.id ?? `${record.symbol}:${record.mark ?? record.type}:${record.exDate}` };
+}
+
 export async function writeCorporateActions(
   transaction: Database,
   allRecords: Indexed<CorporateActionRecord>[],
 ): Promise<WriteOutcome> {
   const { records, outcome } = await excludeUnknownSymbols(transaction, allRecords);
-  const identifiedRecords = records.map((record) => ({
-    ...record,
-    id: record.id ?? `${record.symbol}:${record.mark ?? record.type}:${record.exDate}`,
-  }));
-  const actions = deduplicateRecords(identifiedRecords, 'id', (action) => action.id);
+  const actions = deduplicateById(records.map(identifyAction));
 
   // A split changes prior closes, which the market cache holds.
   await beginMarketRevision(transaction, 'all');
@@ -71,4 +71,12 @@ export async function writeCorporateActions(
 export async function withdrawCorporateAction(transaction: Database, id: string): Promise<boolean> {
   await beginMarketRevision(transaction, 'all');
   return deleteById(transaction, 'corporateActions', id);
+}
+
+export async function withdrawCorporateActions(
+  transaction: Database,
+  records: Indexed<CorporateActionRecord>[],
+): Promise<number> {
+  await beginMarketRevision(transaction, 'all');
+  return deleteRows(transaction, 'corporateActions', records.map(identifyAction), { id: 'text' });
 }

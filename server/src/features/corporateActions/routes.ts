@@ -9,7 +9,12 @@ import { sendExDateReminders } from './reminders';
 import type { ServerContext } from '../../context';
 import { DAYTIME_HOURLY_SCHEDULE } from '../../jobs/queue';
 import type { Feature } from '../feature';
-import { listCorporateActions, withdrawCorporateAction, writeCorporateActions } from './queries';
+import {
+  listCorporateActions,
+  withdrawCorporateAction,
+  withdrawCorporateActions,
+  writeCorporateActions,
+} from './queries';
 import type { MarketCache } from '../market/marketCache';
 import { registerOfficeKind } from '../office/officeKind';
 
@@ -28,6 +33,7 @@ export function createCorporateActionsFeature(context: ServerContext, marketCach
         recordSchema: CorporateActionRecordSchema,
         write: writeCorporateActions,
         withdraw: withdrawCorporateAction,
+        withdrawRecords: withdrawCorporateActions,
         afterCommit: marketCache.refresh,
       });
     },

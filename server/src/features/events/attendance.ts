@@ -1,9 +1,9 @@
-import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import { getBangkokDate, toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Registrant } from '@tonkla/domain/schemas/events';
 
 import { lockEvent } from './seats';
 import type { Database } from '../../db/connection';
-import { createNotFoundError } from '../../http/apiError';
+import { createInvalidInputError, createNotFoundError } from '../../http/apiError';
 import { assertNoRecordConflicts } from '../office/recordErrors';
 
 export async function listRegistrants(db: Database, eventId: string): Promise<Registrant[]> {
@@ -23,8 +23,15 @@ export async function listRegistrants(db: Database, eventId: string): Promise<Re
 }
 
 /** Refuses the whole request if any of `registrationIds` does not hold a seat at the event. */
-export async function markAttendance(transaction: Database, eventId: string, registrationIds: string[]): Promise<void> {
-  await lockEvent(transaction, eventId);
+export async function markAttendance(
+  transaction: Database,
+  eventId: string,
+  registrationIds: string[],
+  now: Date,
+): Promise<void> {
+  const eventDate = getBangkokDate((await lockEvent(transaction, eventId)).startsAt);
+  if (getBangkokDate(now) < eventDate) throw createInvalidInputError(`Event ${eventId} is not until ${eventDate}`);
+
   const markedRows = await transaction
     .updateTable('registrations')
     .set({ state: 'attended' })

@@ -151,10 +151,14 @@ describe('back-office changes', () => {
     expect(await getNoticeTitles(firstWaiting)).toEqual(['Event cancelled']);
   });
 
-  test('attendance is marked from the list of registrants', async () => {
+  test.each([
+    [STARTS_AT, 'attended'],
+    ['2026-08-19T23:59:00+07:00', 'registered'],
+  ])('attendance marked at %s leaves the state %s', async (markedAt, expectedState) => {
+    await server.setTimeKeepingSessions(markedAt);
     const { body: registrants } = await server.office.get(`/office/events/${eventId}/registrations`);
     await server.office.post(`/office/events/${eventId}/attendance`, { registrationIds: [registrants[0].id] });
-    expect(await getStates()).toEqual(['attended', 'waitlisted', 'waitlisted']);
+    expect(await getStates()).toEqual([expectedState, 'waitlisted', 'waitlisted']);
   });
 });
 

@@ -72,7 +72,7 @@ function registerOfficeRoutes(office: RouteScope, context: ServerContext): void 
     async ({ params, body: { registrationIds } }, reply) => {
       const write = { kind: 'events', operation: 'attendance', recordCount: registrationIds.length };
       await executeOfficeWrite(context, write, (transaction) =>
-        markAttendance(transaction, params.id, registrationIds),
+        markAttendance(transaction, params.id, registrationIds, context.clock.now()),
       );
       return reply.code(204).send();
     },

@@ -2,8 +2,10 @@ import type { CurrencyPair, FxRate } from '@tonkla/domain/schemas/fx';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/connection';
-import { upsertRows } from '../../db/recordset';
+import { deleteRows, upsertRows } from '../../db/recordset';
 import { assertNoFutureDates, deduplicateRecords, type Indexed } from '../office/recordErrors';
+
+const RATE_KEY = { date: 'date', base: 'text', quote: 'text' };
 
 export async function listCurrencies(db: Database): Promise<string[]> {
   const pairs = await db.selectFrom('fxRates').select(['base', 'quote']).distinct().execute();
@@ -38,7 +40,11 @@ export async function writeFxRates(transaction: Database, records: Indexed<FxRat
   assertNoFutureDates(records, now);
   const rates = deduplicateRecords(records, 'pair and date', ({ base, quote, date }) => `${base}/${quote} ${date}`);
   await upsertRows(transaction, 'fxRates', rates, {
-    key: { date: 'date', base: 'text', quote: 'text' },
+    key: RATE_KEY,
     values: { rate: 'numeric' },
   });
+}
+
+export function withdrawFxRates(transaction: Database, records: FxRate[]): Promise<number> {
+  return deleteRows(transaction, 'fxRates', records, RATE_KEY);
 }

@@ -2,7 +2,7 @@ import { deriveFxRate } from '@tonkla/domain/fx';
 import { CurrencyPairSchema, FxRateRecordSchema, FxRateSchema } from '@tonkla/domain/schemas/fx';
 import { z } from 'zod';
 
-import { listCurrencies, listLatestRates, writeFxRates } from './queries';
+import { listCurrencies, listLatestRates, withdrawFxRates, writeFxRates } from './queries';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { serviceMessages } from '../../locales/services';
@@ -31,6 +31,7 @@ export function createFxFeature(context: ServerContext): Feature {
         kind: 'fx',
         recordSchema: FxRateRecordSchema,
         write: (transaction, records) => writeFxRates(transaction, records, context.clock.now()),
+        withdrawRecords: withdrawFxRates,
       });
     },
   };

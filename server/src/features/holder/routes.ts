@@ -11,7 +11,13 @@ import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
 import { listHolderRegistrations, listPayments, requireHolder } from './queries';
-import { withdrawPayment, writeHolderRegistrations, writePayments } from './writeRecords';
+import {
+  withdrawHolderRegistrations,
+  withdrawPayment,
+  withdrawPayments,
+  writeHolderRegistrations,
+  writePayments,
+} from './writeRecords';
 import { registerOfficeKind } from '../office/officeKind';
 import { createTicket, listTickets } from '../tickets/queries';
 
@@ -52,13 +58,15 @@ export function createHolderFeature(context: ServerContext): Feature {
       registerOfficeKind(office, context, {
         kind: 'payments',
         recordSchema: PaymentRecordSchema,
-        write: writePayments,
+        write: (transaction, records) => writePayments(transaction, records, context.clock.now()),
         withdraw: withdrawPayment,
+        withdrawRecords: withdrawPayments,
       });
       registerOfficeKind(office, context, {
         kind: 'holder-registrations',
         recordSchema: HolderRegistrationRecordSchema,
         write: writeHolderRegistrations,
+        withdrawRecords: withdrawHolderRegistrations,
       });
     },
   };

@@ -1,12 +1,18 @@
+import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import type { HolderRegistrationRecord, PaymentRecord } from '@tonkla/domain/schemas/holder';
+import { addYears } from 'date-fns/addYears';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/connection';
 import { deleteById } from '../../db/deleteById';
-import { upsertRows } from '../../db/recordset';
+import { deleteRows, upsertRows } from '../../db/recordset';
 import { resolveMemberRecords } from '../members/memberRecords';
+import { createSourceSpeller } from '../members/sourceSpelling';
 import type { WriteOutcome } from '../office/officeKind';
-import { assertUniqueRecords, type Indexed } from '../office/recordErrors';
+import { assertRecordsValid, assertUniqueRecords, type Indexed } from '../office/recordErrors';
+
+/** Includes the member, so that a record stays if a correction has since moved it. */
+const WITHDRAWAL_KEY = { id: 'text', memberId: 'text' };
 
 /** A reassignment is either a correction or an id reused by mistake, which only the back office can tell apart. */
 async function listReassignmentWarnings(
@@ -25,16 +31,31 @@ async function listReassignmentWarnings(
   return [`Records moved from another member: ${reassignedIds.length}, such as ${reassignedIds[0]}`];
 }
 
-export async function writePayments(
+async function identifyPayments(
   transaction: Database,
-  allRecords: Indexed<PaymentRecord>[],
-): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
-  const payments = records.map((record) => {
-    const source = record.source ?? '';
+  records: Indexed<PaymentRecord>[],
+): Promise<(Indexed<PaymentRecord> & { id: string; source: string })[]> {
+  const spellSource = await createSourceSpeller(transaction, 'benefitPayments');
+  return records.map((record) => {
+    const source = spellSource(record.source ?? '');
     const id = record.id ?? [record.memberId, source, record.symbol, record.type, record.payDate].join(':');
     return { ...record, source, id };
   });
+}
+
+export async function writePayments(
+  transaction: Database,
+  allRecords: Indexed<PaymentRecord>[],
+  now: Date,
+): Promise<WriteOutcome> {
+  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
+  const latestPayDate = getBangkokDate(addYears(now, 1));
+  assertRecordsValid(
+    records
+      .filter((record) => record.payDate > latestPayDate)
+      .map(({ index, payDate }) => ({ index, message: `payDate: ${payDate} is more than a year ahead` })),
+  );
+  const payments = await identifyPayments(transaction, records);
   assertUniqueRecords(payments);
   outcome.warnings.push(...(await listReassignmentWarnings(transaction, 'benefitPayments', payments)));
   await upsertRows(transaction, 'benefitPayments', payments, {
@@ -57,20 +78,35 @@ export function withdrawPayment(transaction: Database, id: string): Promise<bool
   return deleteById(transaction, 'benefitPayments', id);
 }
 
+export async function withdrawPayments(transaction: Database, records: Indexed<PaymentRecord>[]): Promise<number> {
+  return deleteRows(transaction, 'benefitPayments', await identifyPayments(transaction, records), WITHDRAWAL_KEY);
+}
+
+function identifyRegistration(
+  record: Indexed<HolderRegistrationRecord>,
+): Indexed<HolderRegistrationRecord> & { id: string } {
+  return { ...record, id: record.id ?? `${record.memberId}:${record.symbol}` };
+}
+
 export async function writeHolderRegistrations(
   transaction: Database,
   allRecords: Indexed<HolderRegistrationRecord>[],
 ): Promise<WriteOutcome> {
   const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
-  const registrations = records.map((record) => ({
-    ...record,
-    id: record.id ?? `${record.memberId}:${record.symbol}`,
-  }));
+  const registrations = records.map(identifyRegistration);
   assertUniqueRecords(registrations);
   outcome.warnings.push(...(await listReassignmentWarnings(transaction, 'holderRegistrations', registrations)));
+
   await upsertRows(transaction, 'holderRegistrations', registrations, {
     key: { id: 'text' },
     values: { memberId: 'text', symbol: 'text', units: 'numeric', holderNumber: 'text', registeredOn: 'date' },
   });
   return outcome;
+}
+
+export function withdrawHolderRegistrations(
+  transaction: Database,
+  records: Indexed<HolderRegistrationRecord>[],
+): Promise<number> {
+  return deleteRows(transaction, 'holderRegistrations', records.map(identifyRegistration), WITHDRAWAL_KEY);
 }

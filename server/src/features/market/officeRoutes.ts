@@ -9,8 +9,8 @@ import {
 import type { ServerContext } from '../../context';
 import type { RouteScope } from '../feature';
 import type { MarketCache } from './marketCache';
-import { withdrawHoliday, writeHolidays, writeTradingSessions } from './writeCalendar';
-import { writePriceBars, writeQuotes } from './writePrices';
+import { withdrawHoliday, withdrawHolidays, writeHolidays, writeTradingSessions } from './writeCalendar';
+import { withdrawPriceBars, writePriceBars, writeQuotes } from './writePrices';
 import { writeSecurities } from './writeSecurities';
 import { registerOfficeKind } from '../office/officeKind';
 
@@ -28,6 +28,7 @@ export function registerMarketOfficeRoutes(office: RouteScope, context: ServerCo
     kind: 'prices',
     recordSchema: PriceBarRecordSchema,
     write: (transaction, records) => writePriceBars(context, transaction, records),
+    withdrawRecords: withdrawPriceBars,
     afterCommit,
   });
   registerOfficeKind(office, context, {
@@ -41,6 +42,7 @@ export function registerMarketOfficeRoutes(office: RouteScope, context: ServerCo
     recordSchema: HolidayRecordSchema,
     write: writeHolidays,
     withdraw: withdrawHoliday,
+    withdrawRecords: withdrawHolidays,
     afterCommit,
   });
   registerOfficeKind(office, context, {

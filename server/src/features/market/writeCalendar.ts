@@ -1,10 +1,11 @@
+import { CalendarDateSchema } from '@tonkla/domain/schemas/common';
 import type { TradingSession } from '@tonkla/domain/schemas/market';
 import type { HolidayRecord } from '@tonkla/domain/schemas/marketRecords';
-import { sql } from 'kysely';
 
 import { beginMarketRevision } from './revisions';
 import type { Database } from '../../db/connection';
-import { upsertRows } from '../../db/recordset';
+import { deleteRows, upsertRows } from '../../db/recordset';
+import { createInvalidInputError } from '../../http/apiError';
 import { assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
 
 export async function writeHolidays(transaction: Database, records: Indexed<HolidayRecord>[]): Promise<void> {
@@ -13,13 +14,14 @@ export async function writeHolidays(transaction: Database, records: Indexed<Holi
   await upsertRows(transaction, 'holidays', holidays, { key: { date: 'date' }, values: { description: 'jsonb' } });
 }
 
-export async function withdrawHoliday(transaction: Database, date: string): Promise<boolean> {
+export async function withdrawHolidays(transaction: Database, records: Pick<HolidayRecord, 'date'>[]): Promise<number> {
   await beginMarketRevision(transaction, 'all');
-  const { numDeletedRows } = await transaction
-    .deleteFrom('holidays')
-    .where(sql`date::text`, '=', date)
-    .executeTakeFirst();
-  return numDeletedRows > 0n;
+  return deleteRows(transaction, 'holidays', records, { date: 'date' });
+}
+
+export async function withdrawHoliday(transaction: Database, date: string): Promise<boolean> {
+  if (!CalendarDateSchema.safeParse(date).success) throw createInvalidInputError('id: Expected a date as YYYY-MM-DD');
+  return (await withdrawHolidays(transaction, [{ date }])) > 0;
 }
 
 /** Replaces the whole weekly schedule. An empty list restores the default hours. */

@@ -12,7 +12,7 @@ import { loadSymbolCountsByDate, loadTradingCalendar } from './queries';
 import { beginMarketRevision } from './revisions';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { createRecordset } from '../../db/recordset';
+import { createRecordset, deleteRows } from '../../db/recordset';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoFutureDates, assertRecordsValid, deduplicateRecords, type Indexed } from '../office/recordErrors';
 import { triggerPriceAlerts } from '../priceAlerts/triggerPriceAlerts';
@@ -135,6 +135,24 @@ export async function writePriceBars(
     );
   }
   return addOutdatedCount(outcome, outdatedCount);
+}
+
+/** A day's live quote stays, since no price file wrote it. */
+export async function withdrawPriceBars(transaction: Database, records: PriceBarRecord[]): Promise<number> {
+  await beginMarketRevision(transaction, 'all');
+  const keys = records.map(({ symbol, date }) => ({ symbol, date, isLive: false }));
+  const withdrawnCount = await deleteRows(transaction, 'dailyPrices', keys, {
+    symbol: 'text',
+    date: 'date',
+    isLive: 'boolean',
+  });
+
+  const dates = [...new Set(records.map((bar) => bar.date))];
+  await sql`DELETE FROM price_dates WHERE date = ANY(${dates})`.execute(transaction);
+  await sql`
+    INSERT INTO price_dates
+    SELECT date, count(*) FROM daily_prices WHERE date = ANY(${dates}) GROUP BY date`.execute(transaction);
+  return withdrawnCount;
 }
 
 export async function writeQuotes(

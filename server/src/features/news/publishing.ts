@@ -11,13 +11,15 @@ import {
   applyPublicationCorrections,
   resetChangedAnnouncements,
 } from '../notifications/publications';
+import type { WriteOutcome } from '../office/officeKind';
 import { deduplicateById, type Indexed } from '../office/recordErrors';
+import { findUnknownReferences } from '../office/unknownReferences';
 
 export async function writeNews(
   { clock }: ServerContext,
   transaction: Database,
   records: Indexed<NewsRecord>[],
-): Promise<void> {
+): Promise<Partial<WriteOutcome>> {
   const rows = deduplicateById(records).map((record) => ({ ...record, symbols: [...new Set(record.symbols)] }));
   await resetChangedAnnouncements(transaction, 'news', rows, {
     kind: 'news_kind',
@@ -39,6 +41,11 @@ export async function writeNews(
   });
   await applyPublicationCorrections(transaction, 'news', rows, clock.now());
   await enqueueJob(transaction, 'announceNews');
+  return findUnknownReferences(
+    transaction,
+    'symbols',
+    rows.flatMap((row) => row.symbols),
+  );
 }
 
 /** An alert goes to every member, and news to those who follow one of its symbols. */

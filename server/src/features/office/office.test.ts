@@ -40,3 +40,14 @@ test('a write is recorded with its time, kind and count', async () => {
   const { body } = await server.office.get('/office/writes?limit=1');
   expect(body).toEqual([{ writtenAt: TEST_START_TIME, kind: 'members', operation: 'put', recordCount: 2 }]);
 });
+
+test.each([
+  ['news', { symbols: ['PTTT'] }, 'Unknown symbols: PTTT'],
+  ['content', { type: 'article', topics: ['T99'] }, 'Unknown topics: T99'],
+  ['playlists', { contentIds: ['C99'] }, 'Unknown content: C99'],
+])('a reference of %s to a record that is not stored is reported', async (kind, fields, expectedWarning) => {
+  const { warnings } = await server.putRecords(kind, [
+    { id: '1', title: 'Title', publishedAt: TEST_START_TIME, ...fields },
+  ]);
+  expect(warnings).toEqual([expectedWarning]);
+});

@@ -30,9 +30,11 @@ interface OfficeKind<OfficeRecord> {
   kind: string;
   recordSchema: z.ZodType<OfficeRecord>;
   /** Must be idempotent. Throwing rolls back the whole request. */
-  write(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<WriteOutcome | void>;
+  write(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<Partial<WriteOutcome> | void>;
   /** Resolves to false if no record has `id`. */
   withdraw?(transaction: Database, id: string): Promise<boolean>;
+  /** For a kind whose records need no id. Resolves to how many of `records` were stored. */
+  withdrawRecords?(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<number>;
   /** Runs between the commit and the response. */
   afterCommit?(): Promise<void>;
 }
@@ -46,32 +48,48 @@ function toRecordIssues(validationErrors: FastifySchemaValidationError[]): Recor
   });
 }
 
-/** Registers `PUT /office/<kind>` and, if the kind has `withdraw`, `DELETE /office/<kind>/:id`. */
+/** Registers `PUT /office/<kind>` and, as far as the kind supports them, `DELETE /office/<kind>` and its `/:id`. */
 export function registerOfficeKind<OfficeRecord extends object>(
   office: RouteScope,
   context: ServerContext,
-  { kind, recordSchema, write, withdraw, afterCommit }: OfficeKind<OfficeRecord>,
+  { kind, recordSchema, write, withdraw, withdrawRecords, afterCommit }: OfficeKind<OfficeRecord>,
 ): void {
-  const schema = {
-    querystring: OfficeWriteQuerySchema,
-    body: z.array(recordSchema).max(MAX_OFFICE_RECORD_COUNT),
-    response: { 200: OfficeWriteResultSchema },
-  };
-  office.put(`/${kind}`, { schema, bodyLimit: MAX_OFFICE_BODY_BYTES, attachValidation: true }, async (request) => {
-    if (request.validationError) {
-      assertRecordsValid(toRecordIssues(request.validationError.validation));
-      throw request.validationError;
-    }
-    const records = request.body.map((record, index) => ({ ...record, index }));
-    const outcome = await executeOfficeWrite(
-      context,
-      { kind, operation: 'put', recordCount: records.length, dryRun: request.query.dryRun },
-      (transaction) => write(transaction, records),
-    );
-    await afterCommit?.();
-    const { skippedCount = 0, warnings = [] } = outcome ?? {};
-    return { acceptedCount: records.length - skippedCount, skippedCount, warnings };
-  });
+  function registerRecordsRoute(method: 'PUT' | 'DELETE', operation: string, applyRecords: typeof write): void {
+    office.route({
+      method,
+      url: `/${kind}`,
+      schema: {
+        querystring: OfficeWriteQuerySchema,
+        body: z.array(recordSchema).max(MAX_OFFICE_RECORD_COUNT),
+        response: { 200: OfficeWriteResultSchema },
+      },
+      bodyLimit: MAX_OFFICE_BODY_BYTES,
+      attachValidation: true,
+      async handler(request) {
+        if (request.validationError) {
+          assertRecordsValid(toRecordIssues(request.validationError.validation));
+          throw request.validationError;
+        }
+        const records = request.body.map((record, index) => ({ ...record, index }));
+        const outcome = await executeOfficeWrite(
+          context,
+          { kind, operation, recordCount: records.length, dryRun: request.query.dryRun },
+          (transaction) => applyRecords(transaction, records),
+        );
+        await afterCommit?.();
+        const { skippedCount = 0, warnings = [] } = outcome ?? {};
+        return { acceptedCount: records.length - skippedCount, skippedCount, warnings };
+      },
+    });
+  }
+
+  registerRecordsRoute('PUT', 'put', write);
+  if (withdrawRecords) {
+    registerRecordsRoute('DELETE', 'withdraw', async (transaction, records) => {
+      const skippedCount = records.length - (await withdrawRecords(transaction, records));
+      return { skippedCount, warnings: skippedCount > 0 ? [`Records that are not stored: ${skippedCount}`] : [] };
+    });
+  }
 
   if (!withdraw) return;
   office.delete(`/${kind}/:id`, { schema: { params: IdParamsSchema } }, async (request, reply) => {

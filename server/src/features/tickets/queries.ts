@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Language } from '@tonkla/domain/language';
 import type { OfficeTicket, Ticket, TicketReply, TicketStatus } from '@tonkla/domain/schemas/tickets';
@@ -30,7 +32,7 @@ function toTicket(row: Selectable<Tickets>, language: Language): Ticket {
   };
 }
 
-/** Lists the user's tickets of `types`, newest first, without any that were made as another member. */
+/** Lists the user's tickets of `types`, latest activity first, without any that were made as another member. */
 export async function listTickets(
   db: Database,
   userId: string,
@@ -44,17 +46,22 @@ export async function listTickets(
     .where('userId', '=', userId)
     .where(sql<boolean>`(member_id IS NULL OR member_id = ${memberId})`)
     .where('type', 'in', types)
+    .orderBy(sql`coalesce(replied_at, created_at)`, 'desc')
     .orderBy('id', 'desc')
     .execute();
   return rows.map((row) => toTicket(row, language));
 }
 
+/** A repeat of the latest, unanswered ticket, as after a lost response, resolves to that ticket. */
 export async function createTicket(
   context: ServerContext,
   userId: string,
   type: Ticket['type'],
   details: Ticket['details'],
 ): Promise<Ticket> {
+  const [latestTicket] = await listTickets(context.db, userId, [type], 'en');
+  if (latestTicket?.reply === null && isDeepStrictEqual(latestTicket.details, details)) return latestTicket;
+
   await createHourlyLimit(context, 'ticket', MAX_TICKETS_PER_HOUR).consume(userId);
   return context.db.transaction().execute(async (transaction) => {
     const { memberId, language } = await getUser(transaction, userId);
@@ -69,18 +76,26 @@ export async function createTicket(
   });
 }
 
-/** Lists the oldest tickets that have `status`. */
-export async function listOfficeTickets(db: Database, status: TicketStatus): Promise<OfficeTicket[]> {
+/** Lists the oldest tickets that have `status`, or by default those that are not finished. */
+export async function listOfficeTickets(db: Database, status?: TicketStatus): Promise<OfficeTicket[]> {
   const rows = await db
     .selectFrom('tickets')
     .innerJoin('users', 'users.id', 'tickets.userId')
+    .leftJoin('members', 'members.memberId', 'tickets.memberId')
     .selectAll('tickets')
-    .select(['email', 'language'])
-    .where('status', '=', status)
+    .select(['users.email', 'language', 'name', 'phone'])
+    .where('status', 'in', status ? [status] : ['open', 'inProgress'])
     .orderBy('tickets.id')
     .limit(MAX_OFFICE_TICKET_COUNT)
     .execute();
-  return rows.map((row) => ({ ...toTicket(row, row.language), memberId: row.memberId, email: row.email }));
+  return rows.map(({ email, name, phone, language, ...row }) => ({
+    ...toTicket(row, language),
+    memberId: row.memberId,
+    email,
+    name,
+    phone,
+    language,
+  }));
 }
 
 /** Stores the reply and notifies the member. Sending the same reply again changes nothing. */

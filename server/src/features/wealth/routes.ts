@@ -11,7 +11,7 @@ import { getRequestLanguage } from '../../http/request';
 import type { Feature } from '../feature';
 import { assertWealthConsent, getWealthConsent, grantWealthConsent, revokeWealthConsent } from './consent';
 import { listHoldings } from './queries';
-import { writeHoldings } from './writeHoldings';
+import { withdrawHoldings, writeHoldings } from './writeHoldings';
 import { registerOfficeKind } from '../office/officeKind';
 
 export function createWealthFeature(context: ServerContext): Feature {
@@ -42,6 +42,7 @@ export function createWealthFeature(context: ServerContext): Feature {
         kind: 'holdings',
         recordSchema: HoldingRecordSchema,
         write: (transaction, records) => writeHoldings(context, transaction, records),
+        withdrawRecords: withdrawHoldings,
       });
     },
   };

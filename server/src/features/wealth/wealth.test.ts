@@ -88,3 +88,9 @@ test("a holding's name follows Accept-Language", async () => {
   const { body } = await member.get('/me/holdings', { 'accept-language': 'th' });
   expect(body.holdings[0].name).toBe('พันธบัตรรัฐบาล');
 });
+
+test('a source in another case is the same source', async () => {
+  await putHoldings({});
+  await putHoldings({ source: 'DEPOSITORY' });
+  expect(await getPortfolio()).toMatchObject({ total: 10_000, holdings: [{ source: 'Depository' }] });
+});

@@ -5,8 +5,9 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { createRecordset } from '../../db/recordset';
+import { createRecordset, deleteRows } from '../../db/recordset';
 import { resolveMemberRecords } from '../members/memberRecords';
+import { createSourceSpeller } from '../members/sourceSpelling';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoRecordConflicts, assertRecordsValid, assertUniqueRecords, type Indexed } from '../office/recordErrors';
 
@@ -31,13 +32,21 @@ function collectSnapshots(records: Indexed<HoldingRecord>[], now: Date): Snapsho
   return [...snapshotsByKey.values()];
 }
 
+async function normalizeSources(
+  transaction: Database,
+  records: Indexed<HoldingRecord>[],
+): Promise<Indexed<HoldingRecord>[]> {
+  const spellSource = await createSourceSpeller(transaction, 'holdingSnapshots');
+  return records.map((record) => ({ ...record, source: spellSource(record.source) }));
+}
+
 /** Replaces each member's holdings from each source in `allRecords`. Other sources are untouched. */
 export async function writeHoldings(
   context: ServerContext,
   transaction: Database,
   allRecords: Indexed<HoldingRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(transaction, allRecords);
+  const { records, outcome } = await resolveMemberRecords(transaction, await normalizeSources(transaction, allRecords));
   const snapshots = createRecordset(collectSnapshots(records, context.clock.now()), {
     index: 'integer',
     memberId: 'text',
@@ -72,14 +81,28 @@ export async function writeHoldings(
   );
 
   await sql`
-    DELETE FROM holding_snapshots
-    WHERE (member_id, source) IN (SELECT "memberId", source FROM ${snapshots})`.execute(transaction);
+    INSERT INTO holding_snapshots (member_id, source, as_of) SELECT "memberId", source, "asOf" FROM ${snapshots}
+    ON CONFLICT (member_id, source) DO UPDATE SET as_of = excluded.as_of`.execute(transaction);
   await sql`
-    INSERT INTO holding_snapshots (member_id, source, as_of)
-    SELECT "memberId", source, "asOf" FROM ${snapshots}`.execute(transaction);
+    WITH replaced AS (
+      DELETE FROM holdings WHERE (member_id, source) IN (SELECT "memberId", source FROM ${snapshots})
+      RETURNING member_id, source, symbol, units
+    ), compared (member_id, source, symbol, old_units, new_units) AS (
+      SELECT *, 0 FROM replaced UNION ALL SELECT "memberId", source, symbol, 0, units FROM ${holdings}
+    )
+    INSERT INTO unit_changes (member_id, source, symbol, as_of, units)
+    SELECT member_id, source, symbol, as_of, sum(new_units)
+    FROM compared JOIN holding_snapshots USING (member_id, source)
+    GROUP BY member_id, source, symbol, as_of HAVING sum(new_units) <> sum(old_units)
+    ON CONFLICT (member_id, source, symbol, as_of) DO UPDATE SET units = excluded.units`.execute(transaction);
   await sql`
     INSERT INTO holdings (member_id, source, id, symbol, name, asset_class, units, market_value)
     SELECT * FROM ${holdings} WHERE units > 0`.execute(transaction);
-
   return outcome;
+}
+
+/** Deletes the snapshots that `records` belong to, with their history, so that an older file is accepted again. */
+export async function withdrawHoldings(transaction: Database, records: Indexed<HoldingRecord>[]): Promise<number> {
+  const key = { memberId: 'text', source: 'text', asOf: 'timestamptz' };
+  return deleteRows(transaction, 'holdingSnapshots', await normalizeSources(transaction, records), key);
 }
