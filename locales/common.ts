@@ -53,7 +53,7 @@ export const commonMessages = {
   },
   units: {
     baht: { en: 'THB', th: 'บาท' },
-    bahtPerShare: { en: 'THB a share', th: 'บาท/หุ้น' },
+    bahtPerShare: { en: '฿{{amount}} a share', th: '{{amount}} บาท/หุ้น' },
     millionBaht: { en: '{{amount}}M THB', th: '{{amount}} ล้านบาท' },
     shares: { en: '{{amount}} shares', th: '{{amount}} หุ้น' },
     units: { en: '{{amount}} units', th: '{{amount}} หน่วย' },

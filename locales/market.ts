@@ -131,7 +131,13 @@ export const marketMessages = {
     previousMonth: { en: 'Previous month', th: 'เดือนก่อนหน้า' },
     nextMonth: { en: 'Next month', th: 'เดือนถัดไป' },
     noActions: { en: 'No security has a mark on this day.', th: 'ไม่มีหลักทรัพย์ขึ้นเครื่องหมายในวันที่เลือก' },
-    paidOn: { en: 'pay date {{date}}', th: 'จ่าย {{date}}' },
+    exDate: { en: 'Ex-date', th: 'วันที่ขึ้นเครื่องหมาย' },
+    payDate: { en: 'Pay date', th: 'วันที่จ่าย' },
+    lastDayToBuy: { en: 'Last day to buy', th: 'วันซื้อวันสุดท้าย' },
+    today: { en: 'Today', th: 'วันนี้' },
+    ratio: { en: 'Ratio (held : new)', th: 'อัตราส่วน (เดิม : ใหม่)' },
+    splitRatio: { en: '{{newCount}} new for {{oldCount}} held', th: '{{oldCount}} หุ้นเดิม เป็น {{newCount}} หุ้นใหม่' },
+    subscriptionPrice: { en: 'Offer price', th: 'ราคาจองซื้อ' },
     markGuide: { en: 'What the marks mean', th: 'ความหมายของเครื่องหมาย' },
     marks: {
       XD: {
@@ -170,7 +176,7 @@ export const marketMessages = {
         },
       },
       split: {
-        name: { en: 'Share split', th: 'เปลี่ยนมูลค่าที่ตราไว้' },
+        name: { en: 'Share split', th: 'เปลี่ยนพาร์' },
         meaning: {
           en: 'The number of shares and their price change, and your total value does not.',
           th: 'จำนวนหุ้นและราคาต่อหุ้นเปลี่ยน แต่มูลค่ารวมของคุณเท่าเดิม',

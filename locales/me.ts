@@ -5,6 +5,7 @@ export const meMessages = {
     watchlist: { en: 'Watchlist', th: 'รายการที่ติดตาม' },
     watchlistCount: { en: '{{followedCount}} of {{limit}} securities', th: '{{followedCount}} จาก {{limit}} หลักทรัพย์' },
     emptyWatchlist: { en: 'Follow a security from Market', th: 'เลือกติดตามหลักทรัพย์ได้จากเมนูตลาด' },
+    addedToWatchlist: { en: 'Added to your watchlist.', th: 'เพิ่มในรายการที่ติดตามแล้ว' },
     browsePrices: { en: 'Browse prices', th: 'ดูราคาหลักทรัพย์' },
     followedNews: { en: 'Followed news', th: 'ข่าวที่ติดตาม' },
     emptyNews: { en: 'News about the securities you follow appears here.', th: 'ข่าวของหลักทรัพย์ที่คุณติดตามจะแสดงที่นี่' },

@@ -124,6 +124,8 @@ export const moreMessages = {
       th: 'เราได้รับคำขอแล้ว หมายเลขอ้างอิง {{reference}}',
     },
     history: { en: 'Your requests', th: 'คำขอของคุณ' },
+    followUp: { en: 'Write back', th: 'ตอบกลับ' },
+    followUpSubject: { en: 'About {{reference}}', th: 'เกี่ยวกับคำขอ {{reference}}' },
     repliedAt: { en: 'Our reply, {{time}}', th: 'ตอบเมื่อ {{time}}' },
     types: {
       support: { en: 'Support', th: 'ติดต่อเจ้าหน้าที่' },

@@ -115,10 +115,7 @@ export const servicesMessages = {
     realized: { en: 'Realised P/L', th: 'กำไร/ขาดทุนที่รับรู้แล้ว' },
     findShare: { en: 'Find a share', th: 'ค้นหาหุ้น' },
     positions: { en: 'Positions', th: 'หุ้นในพอร์ต' },
-    position: {
-      en: '{{quantity}} shares\nAverage {{average}} · Last {{last}}',
-      th: '{{quantity}} หุ้น\nต้นทุน {{average}} · ล่าสุด {{last}}',
-    },
+    positionPrices: { en: 'Average {{average}} · Last {{last}}', th: 'ต้นทุน {{average}} · ล่าสุด {{last}}' },
     history: { en: 'Order history', th: 'ประวัติคำสั่ง' },
     noOrders: { en: 'Find a share to place your first order.', th: 'ค้นหาหุ้นเพื่อส่งคำสั่งแรกของคุณ' },
     reset: { en: 'Reset account', th: 'เริ่มพอร์ตใหม่' },

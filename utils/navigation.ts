@@ -32,7 +32,16 @@ export function openEvent(id: string): void {
   router.push({ pathname: '/event/[id]', params: { id } });
 }
 
-export function openMarketSegment(segment: 'prices' | 'news'): void {
+/** `payment` names the payment in the form. */
+export function openReissueRequest(payment: string): void {
+  router.push({ pathname: '/holder/request', params: { type: 'paymentReissue', payment } });
+}
+
+export function openSupportForm(subject?: string): void {
+  router.push({ pathname: '/support/new', params: subject ? { subject } : {} });
+}
+
+export function openMarketSegment(segment: 'prices' | 'news' | 'calendar'): void {
   returnToTab({ pathname: '/market', params: { segment } });
 }
 

@@ -19,6 +19,7 @@ import OfflineGuard from '@/components/ui/OfflineGuard';
 import RowGroup from '@/components/ui/RowGroup';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import { useServices } from '@/services/context';
+import { openSupportForm } from '@/utils/navigation';
 
 interface ProfileFormProps {
   user: User;
@@ -69,6 +70,7 @@ export default function ProfileForm({ user }: ProfileFormProps) {
           <DetailRow label={t('profile.memberId')} value={user.memberId ?? MISSING_FIGURE} />
         </RowGroup>
         <Caption>{t('profile.note')}</Caption>
+        <Button isCompact variant="text" label={t('support.write')} onPress={openSupportForm} />
       </Column>
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
     </>

@@ -12,11 +12,15 @@ import TicketForm from '@/components/tickets/TicketForm';
 import FormField from '@/components/ui/FormField';
 import { useCreateSupportRequest } from '@/hooks/useSupport';
 
-export default function SupportForm() {
+interface SupportFormProps {
+  initialSubject?: string;
+}
+
+export default function SupportForm({ initialSubject = '' }: SupportFormProps) {
   const { t } = useTranslation();
   const form = useForm<SupportRequest>({
     resolver: zodResolver(SupportRequestSchema),
-    defaultValues: { subject: '', message: '' },
+    defaultValues: { subject: initialSubject, message: '' },
   });
   return (
     <TicketForm form={form} submission={useCreateSupportRequest()}>

@@ -1,27 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '@/components/ui/ListRow';
-import RowGroup from '@/components/ui/RowGroup';
-import { SERVICES, SERVICE_GROUPS, SERVICE_KEYS } from '@/constants/services';
-import { useOpenService } from '@/hooks/useOpenService';
+import { SERVICE_GROUPS, SERVICE_KEYS, SERVICES } from '@/constants/services';
 
-const GROUP_TONES = { investments: 'accent', activities: 'info', tools: 'up' } as const;
+import ServiceLinks from './ServiceLinks';
 
 export default function ServiceCatalogue() {
   const { t } = useTranslation();
-  const openService = useOpenService();
+
   return SERVICE_GROUPS.map((group) => (
-    <RowGroup key={group} title={t(`serviceGroups.${group}`)}>
-      {SERVICE_KEYS.filter((serviceKey) => SERVICES[serviceKey].group === group).map((serviceKey) => (
-        <ListRow
-          key={serviceKey}
-          icon={SERVICES[serviceKey].icon}
-          tone={GROUP_TONES[group]}
-          title={t(`services.${serviceKey}.name`)}
-          subtitle={t(`services.${serviceKey}.summary`)}
-          onPress={() => openService(serviceKey)}
-        />
-      ))}
-    </RowGroup>
+    <ServiceLinks
+      key={group}
+      title={t(`serviceGroups.${group}`)}
+      serviceKeys={SERVICE_KEYS.filter((serviceKey) => SERVICES[serviceKey].group === group)}
+    />
   ));
 }

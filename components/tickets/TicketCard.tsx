@@ -3,6 +3,7 @@ import { TICKET_FIELDS, type Ticket, type TicketStatus } from '@tonkla/domain/sc
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import Button from '@/components/ui/Button';
 import Caption from '@/components/ui/Caption';
 import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
@@ -11,6 +12,7 @@ import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useSettings';
+import { openSupportForm } from '@/utils/navigation';
 
 const STATUS_TONES: Record<TicketStatus, Tone> = {
   open: 'info',
@@ -50,11 +52,20 @@ export default function TicketCard({ ticket }: TicketCardProps) {
         </View>
       ))}
       {ticket.reply !== null && ticket.repliedAt !== null && (
-        <Notice
-          icon="message"
-          title={ticket.reply}
-          detail={t('tickets.repliedAt', { time: formatDateTime(ticket.repliedAt, language) })}
-        />
+        <>
+          <Notice
+            icon="message"
+            title={ticket.reply}
+            detail={t('tickets.repliedAt', { time: formatDateTime(ticket.repliedAt, language) })}
+          />
+          <Button
+            isCompact
+            variant="text"
+            icon="corner-up-left"
+            label={t('tickets.followUp')}
+            onPress={() => openSupportForm(t('tickets.followUpSubject', { reference: ticket.reference }))}
+          />
+        </>
       )}
     </Card>
   );

@@ -10,6 +10,9 @@ import { adjustPriceForSplits } from './splits';
 export const ACTION_MARKS = ['XD', 'XR', 'XM', 'XW', 'XN', 'split', 'other'] as const;
 export type ActionMark = (typeof ACTION_MARKS)[number];
 
+/** An annual dividend that goes ex up to three weeks earlier than the year before still replaces that one. */
+const MIN_ANNUAL_INTERVAL_DAYS = 344;
+
 export type CashDividend = CorporateAction & { amountPerShare: number };
 
 export function isCashDividend(action: CorporateAction): action is CashDividend {
@@ -33,9 +36,11 @@ export function calculateTrailingYield(
   const quoteDate = getBangkokDate(quote.asOf);
   const yearEarlier = addCalendarDays(quoteDate, -365);
   const splits = actions.filter(isSplit);
-  const adjustedAmounts = actions
-    .filter(isCashDividend)
-    .filter(({ exDate }) => yearEarlier < exDate && exDate <= quoteDate)
+  const dividends = actions.filter(isCashDividend).filter(({ exDate }) => yearEarlier < exDate && exDate <= quoteDate);
+  const isSuperseded = ({ exDate }: CashDividend): boolean =>
+    dividends.some((dividend) => dividend.exDate >= addCalendarDays(exDate, MIN_ANNUAL_INTERVAL_DAYS));
+  const adjustedAmounts = dividends
+    .filter((dividend) => !isSuperseded(dividend))
     .map(({ amountPerShare, exDate }) => adjustPriceForSplits(amountPerShare, splits, exDate, quoteDate));
   return adjustedAmounts.length > 0 ? calculateDividendYield(sumDecimals(adjustedAmounts), 1, quote.last) : null;
 }

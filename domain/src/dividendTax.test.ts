@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculateDeclarationBenefit, summarizeDividendsByYear } from './dividendTax';
+import { calculateDeclarationBenefit, getCurrentTaxYear, summarizeDividendsByYear } from './dividendTax';
 
 const createPayment = (overrides) => ({
   symbol: 'AAA',
@@ -37,4 +37,17 @@ test('interest is not part of the summary', () => {
 test('the tax year is the year of payment', () => {
   const payments = ['2025-12-31', '2026-01-01'].map((payDate) => createPayment({ payDate }));
   expect(summarizeDividendsByYear(payments).map((summary) => summary.year)).toEqual([2026, 2025]);
+});
+
+test('unused allowances of 60,000 raise the refund on dividends of 200,000 by 3,000', () => {
+  const total = getTotal(createPayment(), createPayment());
+  expect([0, -60_000].map((income) => calculateDeclarationBenefit(total, income).toNumber())).toEqual([65_000, 68_000]);
+});
+
+test.each([
+  ['2027-01-01', 2026],
+  ['2027-04-08', 2026],
+  ['2027-04-09', 2027],
+])('on %s the tax year of interest is %s', (today, expectedYear) => {
+  expect(getCurrentTaxYear(today)).toBe(expectedYear);
 });

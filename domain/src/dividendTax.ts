@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { getCalendarYear } from './bangkokTime';
+import { type CalendarDate, getCalendarYear } from './bangkokTime';
 import { roundDecimal, sumDecimals, type DecimalInput } from './decimal';
 import type { BenefitPayment } from './schemas/holder';
 
@@ -8,6 +8,8 @@ import type { BenefitPayment } from './schemas/holder';
 export const TAX_RULES = {
   year: 2026,
   dividendWithholdingPercent: 10,
+  /** The last day to file the previous year's return online, as `MM-DD`. */
+  filingDeadline: '04-08',
   bands: [
     { threshold: 150_000, ratePercent: 5 },
     { threshold: 300_000, ratePercent: 10 },
@@ -31,6 +33,8 @@ export interface DividendTaxSummary {
   year: number;
   securities: (DividendTotals & { symbol: string })[];
   total: DividendTotals;
+  /** Oldest first. */
+  payments: (BenefitPayment & { taxCredit: Big })[];
 }
 
 function calculateTaxCredit({ gross, corporateTaxRate }: BenefitPayment): Big {
@@ -62,8 +66,16 @@ export function summarizeDividendsByYear(payments: readonly BenefitPayment[]): D
       symbol,
       ...sumDividends(yearDividends.filter((payment) => payment.symbol === symbol)),
     }));
-    return { year, securities, total: sumDividends(yearDividends) };
+    const yearPayments = yearDividends
+      .map((payment) => ({ ...payment, taxCredit: calculateTaxCredit(payment) }))
+      .sort((left, right) => Date.parse(left.payDate) - Date.parse(right.payDate));
+    return { year, securities, total: sumDividends(yearDividends), payments: yearPayments };
   });
+}
+
+/** Returns the previous year while its return can be filed, and then the current one. */
+export function getCurrentTaxYear(today: CalendarDate): number {
+  return getCalendarYear(today) - (today.slice(5) <= TAX_RULES.filingDeadline ? 1 : 0);
 }
 
 function calculateIncomeTax(netIncome: Big): Big {
@@ -75,7 +87,10 @@ function calculateIncomeTax(netIncome: Big): Big {
   return sumDecimals(bandTaxes);
 }
 
-/** Returns what declaring the dividends brings back. A negative result is what declaring costs. */
+/**
+ * Returns what declaring the dividends brings back. A negative result is what declaring costs. `otherNetIncome` is
+ * negative if allowances exceed the other income.
+ */
 export function calculateDeclarationBenefit(dividends: DividendTotals, otherNetIncome: DecimalInput): Big {
   const otherIncome = new Big(otherNetIncome);
   const declaredIncome = otherIncome.plus(dividends.gross).plus(dividends.taxCredit);

@@ -5,7 +5,7 @@ import { groupBy } from './groupBy';
 import type { Language, Translations } from './language';
 import type { ScheduledNotification } from './push';
 import type { CorporateAction } from './schemas/corporateActions';
-import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
+import { findPreviousTradingDay, isTradingDay, type TradingCalendar } from './tradingCalendar';
 
 // The server's job and the phone's local schedule both build their reminders from this module.
 
@@ -19,6 +19,11 @@ const FIRST_DELIVERY_TIME = '08:00';
 const LAST_DELIVERY_TIME = '20:00';
 /** Lets several follows in a row share one notification. */
 const MIN_DELIVERY_DELAY_MS = 60_000;
+
+const DEADLINE_NOTE: Translations = {
+  th: ' · วันนี้เป็นวันสุดท้ายที่ซื้อได้ก่อนขึ้นเครื่องหมาย',
+  en: ' · Today is the last day to buy before the ex-date',
+};
 
 const MARK_NAMES: Record<string, Translations> = {
   split: { th: 'เปลี่ยนพาร์', en: 'split' },
@@ -36,6 +41,11 @@ export function describeExDate(action: CorporateAction, language: Language): str
   const mark = getActionMark(action);
   const date = formatDatePattern(action.exDate, 'd MMM', language);
   return `${action.symbol} ${MARK_NAMES[mark]?.[language] ?? mark} ${language === 'th' ? 'วันที่' : 'on'} ${date}`;
+}
+
+/** Returns what follows the ex-dates in a reminder that is sent on `date`. */
+export function describeDeadline(calendar: TradingCalendar, date: CalendarDate, language: Language): string {
+  return isTradingDay(calendar, date) ? DEADLINE_NOTE[language] : '';
 }
 
 export function getReminderPath(exDate: CalendarDate): string {
@@ -84,7 +94,9 @@ export function planReminders(
     id: `ex-date:${time}`,
     deliverAt: new Date(time),
     title: EX_DATE_REMINDER_TITLE[language],
-    body: dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR),
+    body:
+      dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR) +
+      describeDeadline(calendar, getBangkokDate(time), language),
     path: getReminderPath(dueReminders[0]?.action.exDate ?? getBangkokDate(time)),
   }));
   const plannedTimes = Object.fromEntries(reminders.map(({ key, time }) => [key, time]));

@@ -18,31 +18,38 @@ const createDividend = (exDate, paymentDate, amountPerShare = 0.8) => ({
 describe('income entries', () => {
   const MONDAY = '2027-03-01';
   const createPayment = (payDate) => ({ id: payDate, symbol: 'AAA', type: 'dividend', payDate, net: 720 });
-  const buildEntries = (actions, payments = []) =>
+  const createChange = (date, units, source = 'Depository') => ({
+    source,
+    symbol: 'AAA',
+    units,
+    asOf: `${date}T17:00:00+07:00`,
+  });
+  const FIRST_REPORTS = [createChange('2027-03-10', 600), createChange('2027-03-10', 400, 'Broker')];
+  const buildEntries = (actions, payments = [], unitChanges = FIRST_REPORTS) =>
     buildIncomeEntries({
       actions,
       payments,
-      holdings: [600, 400].map((units) => ({ symbol: 'AAA', units, asOf: '2027-03-10T17:00:00+07:00' })),
+      unitChanges,
       calendar: { sessions: DEFAULT_TRADING_SESSIONS, holidays: [] },
       today: '2027-03-19',
     });
 
   test('an announced dividend is estimated on all units, after 10% tax', () => {
     expect(buildEntries([createDividend(MONDAY, '2027-03-22')])).toMatchObject([
-      { isEstimate: true, gross: 800, net: 720, lastDayToBuy: '2027-02-26' },
+      { status: 'estimate', gross: 800, net: 720, lastDayToBuy: '2027-02-26' },
     ]);
   });
 
   test.each(['2027-03-19', '2027-03-22', null])('a paid dividend announced for %s is counted once', (paymentDate) => {
     const entries = buildEntries([createDividend(MONDAY, paymentDate)], [createPayment('2027-03-19')]);
-    expect(entries).toMatchObject([{ isEstimate: false }]);
+    expect(entries).toMatchObject([{ status: 'paid' }]);
   });
 
   test('one payment does not settle a second dividend', () => {
     const dividends = [createDividend(MONDAY, '2027-03-19'), createDividend('2027-03-15', '2027-04-20')];
-    expect(buildEntries(dividends, [createPayment('2027-03-19')]).map((entry) => entry.isEstimate)).toEqual([
-      false,
-      true,
+    expect(buildEntries(dividends, [createPayment('2027-03-19')]).map((entry) => entry.status)).toEqual([
+      'paid',
+      'estimate',
     ]);
   });
 
@@ -68,11 +75,44 @@ describe('income entries', () => {
     ['2027-03-29', 'announced for 28 March', 1000],
   ])('a payment on %s settles the dividend %s', (payDate, _description, remainingGross) => {
     const dividends = [createDividend('2027-02-05', null, 1), createDividend('2027-03-05', '2027-03-28', 3)];
-    const estimates = buildEntries(dividends, [createPayment(payDate)]).filter((entry) => entry.isEstimate);
+    const estimates = buildEntries(dividends, [createPayment(payDate)]).filter((entry) => entry.status === 'estimate');
     expect(estimates).toMatchObject([{ gross: remainingGross }]);
   });
 
-  test('a past dividend that the member did not receive is not estimated', () => {
+  test.each([
+    ['bought more', 2000],
+    ['sold all', 0],
+  ])('a member who %s on the ex-date is owed the dividend on the earlier units', (_description, laterUnits) => {
+    const changes = [createChange('2027-02-26', 1000), createChange(MONDAY, laterUnits)];
+    expect(buildEntries([createDividend(MONDAY, '2027-03-22')], [], changes)).toMatchObject([{ gross: 800 }]);
+  });
+
+  test('a share first bought on the ex-date is owed nothing', () => {
+    const changes = [{ ...createChange('2027-02-26', 100), symbol: 'BBB' }, createChange(MONDAY, 1000)];
+    expect(buildEntries([createDividend(MONDAY, '2027-03-22')], [], changes)).toEqual([]);
+  });
+
+  test('an unpaid dividend on reported units is overdue', () => {
+    const entries = buildEntries([createDividend('2026-09-01', '2026-09-20')], [], [createChange('2026-08-03', 1000)]);
+    expect(entries).toMatchObject([{ status: 'overdue', net: 720 }]);
+  });
+
+  test('a reissued payment settles the overdue dividend and not the coming one', () => {
+    const dividends = [createDividend('2026-09-01', '2026-09-20'), createDividend(MONDAY, '2027-03-30', 1)];
+    const entries = buildEntries(dividends, [createPayment('2027-03-05')], [createChange('2026-08-03', 1000)]);
+    expect(entries).toMatchObject([
+      { status: 'paid', lastDayToBuy: '2026-08-31' },
+      { status: 'estimate', gross: 1000 },
+    ]);
+  });
+
+  test('a dividend paid weeks before its announced date is counted once', () => {
+    expect(buildEntries([createDividend(MONDAY, '2027-04-20')], [createPayment('2027-03-15')])).toMatchObject([
+      { status: 'paid' },
+    ]);
+  });
+
+  test('a dividend that was due before the first report is not listed', () => {
     expect(buildEntries([createDividend('2026-09-01', '2026-09-20')])).toEqual([]);
   });
 });
@@ -88,6 +128,12 @@ describe('trailing yield', () => {
 
   test('counts the dividends of the last 12 months', () => {
     expect(formatPercent(calculateTrailingYield(dividends, { last: 32, asOf }))).toBe('6.56%');
+  });
+
+  test('counts an annual dividend once when it goes ex earlier than the year before', () => {
+    const laterDividends = [...dividends.slice(1, 3), createDividend('2027-03-25', null, 0.8)];
+    const quote = { last: 32, asOf: '2027-03-26T11:00:00+07:00' };
+    expect(formatPercent(calculateTrailingYield(laterDividends, quote))).toBe('6.56%');
   });
 
   test('is not inflated by a later split', () => {

@@ -50,7 +50,7 @@ function getSessionIntervals(calendar: TradingCalendar, date: CalendarDate): Ses
     .sort((left, right) => left.start.getTime() - right.start.getTime());
 }
 
-function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
+export function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
   return listSessions(calendar, date).length > 0;
 }
 

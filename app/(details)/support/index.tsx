@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import TicketList from '@/components/tickets/TicketList';
 import Button from '@/components/ui/Button';
 import Screen from '@/components/ui/Screen';
 import { useSupportRequests } from '@/hooks/useSupport';
+import { openSupportForm } from '@/utils/navigation';
 
 export default function SupportScreen() {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function SupportScreen() {
       <TicketList
         tickets={useSupportRequests()}
         emptyMessage={t('support.empty')}
-        header={<Button icon="edit-3" label={t('support.write')} onPress={() => router.push('/support/new')} />}
+        header={<Button icon="edit-3" label={t('support.write')} onPress={openSupportForm} />}
       />
     </Screen>
   );

@@ -7,11 +7,11 @@ import ScrollScreen from '@/components/ui/ScrollScreen';
 
 export default function HolderRequestScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
+  const params = useLocalSearchParams<{ type?: string; payment?: string }>();
   const type = HOLDER_REQUEST_TYPES.find((requestType) => requestType === params.type) ?? 'addressChange';
   return (
     <ScrollScreen title={t(`tickets.types.${type}`)} isMemberOnly>
-      <HolderRequestForm type={type} />
+      <HolderRequestForm type={type} payment={params.payment} />
     </ScrollScreen>
   );
 }

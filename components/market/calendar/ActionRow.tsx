@@ -1,48 +1,63 @@
+import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import { getActionMark } from '@tonkla/domain/corporateActions';
 import { formatDate } from '@tonkla/domain/dateFormat';
 import { roundDecimal } from '@tonkla/domain/decimal';
 import { formatExact } from '@tonkla/domain/numberFormat';
 import type { CorporateAction } from '@tonkla/domain/schemas/corporateActions';
+import { findPreviousTradingDay } from '@tonkla/domain/tradingCalendar';
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '@/components/ui/ListRow';
-import TrailingFigure from '@/components/ui/TrailingFigure';
+import FigureRow from '@/components/ui/FigureRow';
+import { useTradingCalendar } from '@/hooks/useMarket';
+import { useNow } from '@/hooks/useNow';
 import { useLanguage } from '@/hooks/useSettings';
+import { openSecurity } from '@/utils/navigation';
 
 import ActionMarkTile from './ActionMarkTile';
 
 interface ActionRowProps {
   action: CorporateAction;
-  title: string;
-  onPress?(): void;
+  /** For a list of several securities, in which each row is titled by its symbol and opens it. */
+  isLinked?: boolean;
 }
 
-/** Shows a factor of 10 as `1 : 10`, and of 0.1 as `10 : 1`. */
-function formatSplitRatio(splitFactor: number): string {
-  return splitFactor >= 1 ? `1 : ${formatExact(splitFactor)}` : `${formatExact(roundDecimal(1 / splitFactor, 2))} : 1`;
-}
-
-export default function ActionRow({ action, title, onPress }: ActionRowProps) {
+export default function ActionRow({ action, isLinked = false }: ActionRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const calendar = useTradingCalendar();
+  const today = getBangkokDate(useNow());
+  const { symbol, exDate, amountPerShare, paymentDate, ratio, splitFactor } = action;
   const mark = getActionMark(action);
-  const { amountPerShare, paymentDate, splitFactor } = action;
-  const details = [
-    t(`calendar.marks.${mark}.name`),
-    splitFactor ? formatSplitRatio(splitFactor) : action.ratio,
-    paymentDate && t('calendar.paidOn', { date: formatDate(paymentDate, language) }),
-  ];
+  const name = t(`calendar.marks.${mark}.name`);
+  const amount =
+    amountPerShare === null ? undefined : t('units.bahtPerShare', { amount: formatExact(amountPerShare, 2) });
+  const lastDayToBuy = exDate > today && mark !== 'split' ? findPreviousTradingDay(calendar, exDate) : null;
+
+  function describeSplit(factor: number): string {
+    const [oldCount, newCount] = factor >= 1 ? [1, factor] : [roundDecimal(1 / factor, 2), 1];
+    return t('calendar.splitRatio', { oldCount: formatExact(oldCount), newCount: formatExact(newCount) });
+  }
+
   return (
-    <ListRow
-      title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+    <FigureRow
       leading={<ActionMarkTile mark={mark} />}
-      trailing={
-        amountPerShare === null ? undefined : (
-          <TrailingFigure value={formatExact(amountPerShare, 2)} caption={t('units.bahtPerShare')} />
-        )
-      }
-      onPress={onPress}
+      title={isLinked ? symbol : name}
+      // The amount of a rights offering is paid by the shareholder, and must not look like income.
+      value={mark === 'XR' ? undefined : amount}
+      lines={[
+        isLinked && { label: name },
+        splitFactor !== null && { label: describeSplit(splitFactor) },
+        splitFactor === null && ratio !== null && { label: t('calendar.ratio'), value: ratio },
+        mark === 'XR' && amount !== undefined && { label: t('calendar.subscriptionPrice'), value: amount },
+        lastDayToBuy !== null && {
+          label: t('calendar.lastDayToBuy'),
+          value: lastDayToBuy === today ? t('calendar.today') : formatDate(lastDayToBuy, language),
+          tone: 'accent',
+        },
+        !isLinked && { label: t('calendar.exDate'), value: formatDate(exDate, language) },
+        paymentDate !== null && { label: t('calendar.payDate'), value: formatDate(paymentDate, language) },
+      ]}
+      onPress={isLinked ? () => openSecurity(symbol) : undefined}
     />
   );
 }

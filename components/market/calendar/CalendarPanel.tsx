@@ -22,7 +22,6 @@ import { mapResource } from '@/hooks/useResource';
 import { useMemberGuard } from '@/hooks/useSession';
 import { useLanguage } from '@/hooks/useSettings';
 import { useWatchlist } from '@/hooks/useWatchlist';
-import { openSecurity } from '@/utils/navigation';
 
 import ActionRow from './ActionRow';
 import MarkGuide from './MarkGuide';
@@ -62,9 +61,7 @@ export default function CalendarPanel({ initialDate, startsWithWatchlist = false
     <LongList
       query={mapResource(monthActions, () => actionsByDate.get(selectedDate) ?? [])}
       getKey={(action) => action.id}
-      renderItem={(action) => (
-        <ActionRow action={action} title={action.symbol} onPress={() => openSecurity(action.symbol)} />
-      )}
+      renderItem={(action) => <ActionRow action={action} isLinked />}
       skeleton={<ListSkeleton rowCount={2} />}
       empty={<EmptyState icon="calendar" message={t('calendar.noActions')} />}
       header={

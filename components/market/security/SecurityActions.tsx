@@ -1,6 +1,5 @@
 import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import { calculateTrailingYield, isCashDividend } from '@tonkla/domain/corporateActions';
-import { formatDate } from '@tonkla/domain/dateFormat';
 import { formatPercent } from '@tonkla/domain/numberFormat';
 import type { CorporateAction } from '@tonkla/domain/schemas/corporateActions';
 import type { Quote } from '@tonkla/domain/schemas/market';
@@ -16,7 +15,6 @@ import Section from '@/components/ui/Section';
 import { useSecurityActions } from '@/hooks/useCorporateActions';
 import { useNow } from '@/hooks/useNow';
 import { mapResource } from '@/hooks/useResource';
-import { useLanguage } from '@/hooks/useSettings';
 
 const DIVIDEND_PREVIEW_COUNT = 4;
 
@@ -28,7 +26,6 @@ interface SecurityActionsProps {
 /** The coming corporate actions and the record of past dividends. */
 export default function SecurityActions({ symbol, quote }: SecurityActionsProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const today = getBangkokDate(useNow());
   const actions = useSecurityActions(symbol);
   const [isRecordExpanded, setIsRecordExpanded] = useState(false);
@@ -37,9 +34,7 @@ export default function SecurityActions({ symbol, quote }: SecurityActionsProps)
     .filter((action) => isCashDividend(action) && action.exDate < today)
     .reverse();
   const shownDividends = isRecordExpanded ? pastDividends : pastDividends.slice(0, DIVIDEND_PREVIEW_COUNT);
-  const renderAction = (action: CorporateAction): ReactElement => (
-    <ActionRow key={action.id} action={action} title={formatDate(action.exDate, language)} />
-  );
+  const renderAction = (action: CorporateAction): ReactElement => <ActionRow key={action.id} action={action} />;
 
   return (
     <>

@@ -10,23 +10,26 @@ import { useTranslation } from 'react-i18next';
 
 import TicketForm from '@/components/tickets/TicketForm';
 import FormField from '@/components/ui/FormField';
+import { useUser } from '@/hooks/useAccount';
 import { useCreateHolderRequest } from '@/hooks/useHolder';
-
-const EMPTY_REQUESTS: Record<HolderRequestType, HolderRequest> = {
-  addressChange: { type: 'addressChange', address: '', postcode: '' },
-  bankAccount: { type: 'bankAccount', bankName: '', accountName: '', accountNumber: '' },
-  paymentReissue: { type: 'paymentReissue', payment: '', reason: '' },
-};
 
 interface HolderRequestFormProps {
   type: HolderRequestType;
+  /** The payment that a reissue request starts with. */
+  payment?: string;
 }
 
-export default function HolderRequestForm({ type }: HolderRequestFormProps) {
+export default function HolderRequestForm({ type, payment = '' }: HolderRequestFormProps) {
   const { t } = useTranslation();
+  const accountName = useUser().data?.name ?? '';
+  const initialRequests: Record<HolderRequestType, HolderRequest> = {
+    addressChange: { type: 'addressChange', address: '', postcode: '' },
+    bankAccount: { type: 'bankAccount', bankName: '', accountName, accountNumber: '' },
+    paymentReissue: { type: 'paymentReissue', payment, reason: '' },
+  };
   const form = useForm<HolderRequest>({
     resolver: zodResolver(HolderRequestSchema),
-    defaultValues: EMPTY_REQUESTS[type],
+    defaultValues: initialRequests[type],
   });
   const submission = useCreateHolderRequest();
   const commonProps = { control: form.control, maxLength: MAX_DETAIL_LENGTH };

@@ -3,9 +3,9 @@ import { formatBaht } from '@tonkla/domain/numberFormat';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '@/components/ui/EmptyState';
-import ListRow from '@/components/ui/ListRow';
+import FigureRow from '@/components/ui/FigureRow';
+import IconTile from '@/components/ui/IconTile';
 import LongList from '@/components/ui/LongList';
-import TrailingFigure from '@/components/ui/TrailingFigure';
 import { usePayments } from '@/hooks/useHolder';
 import { useAmountMask, useLanguage } from '@/hooks/useSettings';
 
@@ -19,12 +19,15 @@ export default function PaymentsSegment() {
       getKey={({ source, id }) => `${source}:${id}`}
       empty={<EmptyState icon="coins" message={t('holder.noPayments')} />}
       renderItem={({ symbol, type, payDate, gross, taxWithheld, net }) => (
-        <ListRow
-          title={`${symbol} · ${t(`holder.paymentTypes.${type}`)}`}
-          subtitle={`${formatDate(payDate, language)}\n${t('holder.gross', { amount: maskAmount(formatBaht(gross)) })}\n${t('holder.taxWithheld', { amount: maskAmount(formatBaht(taxWithheld)) })}`}
-          icon={type === 'dividend' ? 'coins' : 'percent'}
-          tone={type === 'dividend' ? 'up' : 'info'}
-          trailing={<TrailingFigure value={maskAmount(formatBaht(net))} caption={t('holder.net')} />}
+        <FigureRow
+          leading={type === 'dividend' ? <IconTile icon="coins" tone="up" /> : <IconTile icon="percent" tone="info" />}
+          title={symbol}
+          value={maskAmount(formatBaht(net))}
+          lines={[
+            { label: `${t(`holder.paymentTypes.${type}`)} · ${formatDate(payDate, language)}`, value: t('holder.net') },
+            { label: t('holder.gross'), value: maskAmount(formatBaht(gross)) },
+            { label: t('tax.withheld'), value: maskAmount(formatBaht(taxWithheld)) },
+          ]}
         />
       )}
     />

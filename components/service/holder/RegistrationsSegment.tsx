@@ -6,11 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '@/components/ui/EmptyState';
-import ListRow from '@/components/ui/ListRow';
+import FigureRow from '@/components/ui/FigureRow';
+import IconTile from '@/components/ui/IconTile';
 import LongList from '@/components/ui/LongList';
-import TrailingFigure from '@/components/ui/TrailingFigure';
 import { useHolderRegistrations } from '@/hooks/useHolder';
 import { useAmountMask, useLanguage } from '@/hooks/useSettings';
+import { openSupportForm } from '@/utils/navigation';
 
 export default function RegistrationsSegment() {
   const { t } = useTranslation();
@@ -18,17 +19,16 @@ export default function RegistrationsSegment() {
   const maskAmount = useAmountMask();
 
   function renderRegistration({ symbol, name, units, holderNumber, registeredOn }: HolderRegistration): ReactElement {
-    const details = [
-      name !== symbol && shortenCompanyName(name),
-      holderNumber && t('holder.number', { holderNumber }),
-      registeredOn && t('holder.since', { date: formatDate(registeredOn, language) }),
-    ];
     return (
-      <ListRow
-        icon="holder"
+      <FigureRow
+        leading={<IconTile icon="holder" />}
         title={symbol}
-        subtitle={details.filter(Boolean).join('\n')}
-        trailing={<TrailingFigure value={maskAmount(formatExact(units))} caption={t('wealth.units')} />}
+        value={t('units.units', { amount: maskAmount(formatExact(units)) })}
+        lines={[
+          name !== symbol && { label: shortenCompanyName(name) },
+          holderNumber !== null && { label: t('holder.number'), value: holderNumber },
+          registeredOn !== null && { label: t('holder.since'), value: formatDate(registeredOn, language) },
+        ]}
       />
     );
   }
@@ -38,7 +38,14 @@ export default function RegistrationsSegment() {
       query={useHolderRegistrations()}
       getKey={(registration) => registration.id}
       renderItem={renderRegistration}
-      empty={<EmptyState icon="holder" message={t('holder.noRegistrations')} />}
+      empty={
+        <EmptyState
+          icon="holder"
+          message={t('holder.noRegistrations')}
+          actionLabel={t('support.write')}
+          onAction={openSupportForm}
+        />
+      }
     />
   );
 }

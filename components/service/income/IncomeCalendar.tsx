@@ -3,7 +3,7 @@ import { TAX_RULES } from '@tonkla/domain/dividendTax';
 import { groupBy } from '@tonkla/domain/groupBy';
 import { sumNetIncome } from '@tonkla/domain/income';
 import { formatBaht } from '@tonkla/domain/numberFormat';
-import type { IncomeEntry } from '@tonkla/domain/schemas/holder';
+import type { IncomeEntry, IncomeStatus } from '@tonkla/domain/schemas/holder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,8 +17,10 @@ import LongList from '@/components/ui/LongList';
 import { useNow } from '@/hooks/useNow';
 import { createLoadedResource } from '@/hooks/useResource';
 import { useAmountMask } from '@/hooks/useSettings';
+import { openMarketSegment } from '@/utils/navigation';
 
 import IncomeMonth from './IncomeMonth';
+import MonthlyBars from './MonthlyBars';
 
 interface IncomeCalendarProps {
   entries: IncomeEntry[];
@@ -27,31 +29,53 @@ interface IncomeCalendarProps {
 export default function IncomeCalendar({ entries }: IncomeCalendarProps) {
   const { t } = useTranslation();
   const maskAmount = useAmountMask();
-  const currentYear = getCalendarYear(getBangkokDate(useNow()));
+  const currentMonth = getMonthStart(getBangkokDate(useNow()));
+  const currentYear = getCalendarYear(currentMonth);
   const [year, setYear] = useState(currentYear);
 
   const entriesByYear = groupBy(entries, (entry) => getCalendarYear(entry.date));
   const years = [...new Set([currentYear, ...entriesByYear.keys()])].sort((left, right) => right - left);
   const yearEntries = entriesByYear.get(year) ?? [];
-  const formatTotal = (isEstimate: boolean): string =>
-    maskAmount(formatBaht(sumNetIncome(yearEntries.filter((entry) => entry.isEstimate === isEstimate))));
+  const entriesByMonth = groupBy(yearEntries, (entry) => getMonthStart(entry.date));
+  const formatTotal = (status: IncomeStatus): string => maskAmount(formatBaht(sumNetIncome(yearEntries, status)));
+
+  // What comes next is on top, and past months follow from the most recent.
+  const months = [...entriesByMonth];
+  const orderedMonths = [
+    ...months.filter(([month]) => month >= currentMonth),
+    ...months.filter(([month]) => month < currentMonth).reverse(),
+  ];
 
   return (
     <LongList
       layout="cards"
-      query={createLoadedResource([...groupBy(yearEntries, (entry) => getMonthStart(entry.date))])}
+      query={createLoadedResource(orderedMonths)}
       getKey={([month]) => month}
       renderItem={([month, monthEntries]) => <IncomeMonth month={month} entries={monthEntries} />}
       header={
         <>
           <YearSegments values={years} selected={year} onSelect={setYear} />
-          <AmountHero label={t('income.received')} amount={formatTotal(false)} actions={<HideAmountsButton />}>
-            <HeroPill label={t('income.expected', { amount: formatTotal(true) })} />
+          <AmountHero label={t('income.received')} amount={formatTotal('paid')} actions={<HideAmountsButton />}>
+            {yearEntries.some((entry) => entry.status === 'estimate') && (
+              <HeroPill label={t('income.expected', { amount: formatTotal('estimate') })} />
+            )}
+            <MonthlyBars year={year} entriesByMonth={entriesByMonth} />
           </AmountHero>
         </>
       }
-      empty={<EmptyState icon="coins" message={t('income.empty')} />}
-      footer={<Caption>{t('income.note', { rate: TAX_RULES.dividendWithholdingPercent })}</Caption>}
+      empty={
+        <EmptyState
+          icon="coins"
+          message={t('income.empty')}
+          actionLabel={t('calendar.title')}
+          onAction={() => openMarketSegment('calendar')}
+        />
+      }
+      footer={
+        yearEntries.some((entry) => entry.status !== 'paid') && (
+          <Caption>{t('income.note', { rate: TAX_RULES.dividendWithholdingPercent })}</Caption>
+        )
+      }
     />
   );
 }

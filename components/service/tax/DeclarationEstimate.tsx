@@ -18,8 +18,12 @@ export default function DeclarationEstimate({ dividends }: DeclarationEstimatePr
   const maskAmount = useAmountMask();
   const [areAmountsHidden] = useSetting('areAmountsHidden');
   const [incomeText, setIncomeText] = useState('');
+  const [allowanceText, setAllowanceText] = useState('0');
+
   const otherIncome = parseFieldNumber(incomeText, true);
-  const benefit = otherIncome && calculateDeclarationBenefit(dividends, otherIncome);
+  const hasNoOtherIncome = otherIncome?.eq(0);
+  const netIncome = hasNoOtherIncome ? parseFieldNumber(allowanceText, true)?.neg() : otherIncome;
+  const benefit = netIncome && calculateDeclarationBenefit(dividends, netIncome);
   const direction = getDirection(benefit);
 
   return (
@@ -33,6 +37,17 @@ export default function DeclarationEstimate({ dividends }: DeclarationEstimatePr
         value={incomeText}
         onChangeText={setIncomeText}
       />
+      {hasNoOtherIncome && (
+        <NumberField
+          allowsZero
+          isMasked={areAmountsHidden}
+          label={t('tax.unusedAllowances')}
+          hint={t('tax.unusedAllowancesHint')}
+          unit={t('units.baht')}
+          value={allowanceText}
+          onChangeText={setAllowanceText}
+        />
+      )}
       {benefit && (
         <Notice
           tone={direction}

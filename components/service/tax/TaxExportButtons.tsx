@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/ui/Button';
 import Grid from '@/components/ui/Grid';
+import { useUser } from '@/hooks/useAccount';
 import { useLanguage } from '@/hooks/useSettings';
 import { useSharing } from '@/hooks/useSharing';
 import { useServices } from '@/services/context';
@@ -17,9 +18,10 @@ export default function TaxExportButtons({ summary }: TaxExportButtonsProps) {
   const { showError } = useServices();
   const sharing = useSharing();
   const language = useLanguage();
+  const memberName = useUser().data?.name ?? '';
   const fileName = `tonkla-dividend-tax-${summary.year}`;
   const exportPdf = (): Promise<void> =>
-    sharing.sharePdf(`${fileName}.pdf`, buildTaxHtml(summary, language, t)).catch(showError);
+    sharing.sharePdf(`${fileName}.pdf`, buildTaxHtml(summary, memberName, language, t)).catch(showError);
   const exportCsv = (): Promise<void> =>
     sharing.shareTextFile(`${fileName}.csv`, 'text/csv', buildTaxCsv(summary, t)).catch(showError);
   return (

@@ -1,5 +1,6 @@
+import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import { formatYear } from '@tonkla/domain/dateFormat';
-import { TAX_RULES, summarizeDividendsByYear } from '@tonkla/domain/dividendTax';
+import { getCurrentTaxYear, summarizeDividendsByYear, TAX_RULES } from '@tonkla/domain/dividendTax';
 import { formatBaht } from '@tonkla/domain/numberFormat';
 import type { BenefitPayment } from '@tonkla/domain/schemas/holder';
 import type Big from 'big.js';
@@ -14,12 +15,11 @@ import Chip from '@/components/ui/Chip';
 import Column from '@/components/ui/Column';
 import EmptyState from '@/components/ui/EmptyState';
 import FigureCard from '@/components/ui/FigureCard';
+import FigureRow from '@/components/ui/FigureRow';
 import Grid from '@/components/ui/Grid';
-import ListRow from '@/components/ui/ListRow';
-import Row from '@/components/ui/Row';
 import RowGroup from '@/components/ui/RowGroup';
-import TrailingFigure from '@/components/ui/TrailingFigure';
 import { useAmountMask, useLanguage } from '@/hooks/useSettings';
+import { describeUnknownRate } from '@/utils/taxReport';
 
 import DeclarationEstimate from './DeclarationEstimate';
 import TaxExportButtons from './TaxExportButtons';
@@ -32,7 +32,7 @@ export default function TaxSummary({ payments }: TaxSummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const maskAmount = useAmountMask();
-  const [chosenYear, setChosenYear] = useState<number>();
+  const [chosenYear, setChosenYear] = useState(() => getCurrentTaxYear(getBangkokDate(new Date())));
   const summaries = useMemo(() => summarizeDividendsByYear(payments), [payments]);
   const summary = summaries.find(({ year }) => year === chosenYear) ?? summaries[0];
   if (!summary) return <EmptyState icon="tax" message={t('tax.empty')} />;
@@ -42,7 +42,11 @@ export default function TaxSummary({ payments }: TaxSummaryProps) {
     <>
       <Column gap="md">
         <YearSegments values={summaries.map(({ year }) => year)} selected={summary.year} onSelect={setChosenYear} />
-        <AmountHero label={t('tax.gross')} amount={formatFigure(summary.total.gross)} actions={<HideAmountsButton />} />
+        <AmountHero
+          label={t('tax.grossOfYear', { year: formatYear(summary.year, language) })}
+          amount={formatFigure(summary.total.gross)}
+          actions={<HideAmountsButton />}
+        />
         <Grid>
           <FigureCard
             icon="tax"
@@ -56,18 +60,17 @@ export default function TaxSummary({ payments }: TaxSummaryProps) {
       <DeclarationEstimate dividends={summary.total} />
       <RowGroup title={t('tax.bySecurity')}>
         {summary.securities.map(({ symbol, gross, taxWithheld, taxCredit, hasUnknownRate }) => (
-          <ListRow
+          <FigureRow
             key={symbol}
             title={symbol}
-            subtitle={`${t('tax.withheld')} ${formatFigure(taxWithheld)}\n${t('tax.credit')} ${formatFigure(taxCredit)}`}
-            trailing={<TrailingFigure value={formatFigure(gross)} />}
+            value={formatFigure(gross)}
+            lines={[
+              { label: t('tax.withheld'), value: formatFigure(taxWithheld) },
+              { label: t('tax.credit'), value: formatFigure(taxCredit) },
+            ]}
           >
-            {hasUnknownRate && (
-              <Row>
-                <Chip tone="warning" icon="warning" label={t('tax.unknownRate')} />
-              </Row>
-            )}
-          </ListRow>
+            {hasUnknownRate && <Chip tone="warning" icon="warning" label={describeUnknownRate(taxCredit, t)} />}
+          </FigureRow>
         ))}
       </RowGroup>
       <TaxExportButtons summary={summary} />

@@ -8,10 +8,9 @@ import { View } from 'react-native';
 
 import Caption from '@/components/ui/Caption';
 import ChartLoader from '@/components/ui/charts/ChartLoader';
-import ListRow from '@/components/ui/ListRow';
+import FigureRow from '@/components/ui/FigureRow';
 import RowGroup from '@/components/ui/RowGroup';
 import Text from '@/components/ui/Text';
-import TrailingFigure from '@/components/ui/TrailingFigure';
 import { useAmountMask } from '@/hooks/useSettings';
 import { makeStyles } from '@/utils/makeStyles';
 import { useTheme } from '@/utils/themeContext';
@@ -56,11 +55,12 @@ export default function AllocationCard({ holdings }: AllocationCardProps) {
         </View>
       </View>
       {slices.map(({ label, color, share, value }) => (
-        <ListRow
+        <FigureRow
           key={label}
           leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
           title={label}
-          trailing={<TrailingFigure value={maskAmount(formatBaht(value))} caption={share} />}
+          value={maskAmount(formatBaht(value))}
+          lines={[{ label: t('wealth.portfolioShare'), value: share }]}
         />
       ))}
     </RowGroup>
@@ -70,5 +70,5 @@ export default function AllocationCard({ holdings }: AllocationCardProps) {
 const useStyles = makeStyles(({ radius, space }) => ({
   donut: { width: DONUT_SIZE, alignSelf: 'center', marginVertical: space.gutter },
   center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  swatch: { width: space.md, height: space.md, borderRadius: radius.circle },
+  swatch: { marginTop: space.xs + 1, width: space.md, height: space.md, borderRadius: radius.circle },
 }));

@@ -12,6 +12,8 @@ import HeroPill from '@/components/ui/HeroPill';
 import RowGroup from '@/components/ui/RowGroup';
 import { useAmountMask, useLanguage } from '@/hooks/useSettings';
 
+import HoldingIncome from './HoldingIncome';
+
 interface HoldingDetailProps {
   holding: Holding;
   portfolioTotal: number;
@@ -40,6 +42,7 @@ export default function HoldingDetail({ holding, portfolioTotal }: HoldingDetail
         <DetailRow label={t('wealth.source')} value={holding.source} />
       </RowGroup>
       {holding.isListed && <RelatedSecurities symbols={[holding.symbol]} />}
+      <HoldingIncome symbol={holding.symbol} />
     </>
   );
 }

@@ -1,30 +1,20 @@
-import { formatBaht, formatExact } from '@tonkla/domain/numberFormat';
-import type { AssetClass, Portfolio } from '@tonkla/domain/schemas/wealth';
-import { shortenCompanyName } from '@tonkla/domain/securities';
+import type { Portfolio } from '@tonkla/domain/schemas/wealth';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import TotalValueHero from '@/components/me/TotalValueHero';
+import ServiceLinks from '@/components/service/ServiceLinks';
 import Confirmation from '@/components/ui/Confirmation';
 import EmptyState from '@/components/ui/EmptyState';
 import GroupHeading from '@/components/ui/GroupHeading';
-import ListRow from '@/components/ui/ListRow';
 import LongList from '@/components/ui/LongList';
 import OnlineButton from '@/components/ui/OnlineButton';
-import TrailingFigure from '@/components/ui/TrailingFigure';
-import type { IconName } from '@/constants/icons';
 import { createLoadedResource } from '@/hooks/useResource';
-import { useAmountMask } from '@/hooks/useSettings';
 import { useChangeConsent } from '@/hooks/useWealth';
 
 import AllocationCard from './AllocationCard';
-
-const CLASS_ICONS: Record<AssetClass, IconName> = {
-  equity: 'market',
-  bond: 'bank',
-  debenture: 'company',
-  taxFund: 'leaf',
-};
+import FollowHoldingsButton from './FollowHoldingsButton';
+import HoldingRow from './HoldingRow';
 
 interface PortfolioOverviewProps {
   portfolio: Portfolio;
@@ -32,7 +22,6 @@ interface PortfolioOverviewProps {
 
 export default function PortfolioOverview({ portfolio }: PortfolioOverviewProps) {
   const { t } = useTranslation();
-  const maskAmount = useAmountMask();
   const changeConsent = useChangeConsent();
   const { holdings } = portfolio;
 
@@ -40,26 +29,13 @@ export default function PortfolioOverview({ portfolio }: PortfolioOverviewProps)
     <LongList
       query={createLoadedResource(holdings)}
       getKey={({ source, id }) => `${source}:${id}`}
-      renderItem={({ id, source, name, symbol, assetClass, units, marketValue }) => (
-        <ListRow
-          icon={CLASS_ICONS[assetClass]}
-          title={shortenCompanyName(name)}
-          subtitle={`${symbol} · ${source}`}
-          lineLimit={2}
-          trailing={
-            <TrailingFigure
-              value={maskAmount(formatBaht(marketValue))}
-              caption={t('units.units', { amount: maskAmount(formatExact(units)) })}
-            />
-          }
-          onPress={() => router.push({ pathname: '/wealth/holding', params: { source, id } })}
-        />
-      )}
+      renderItem={(holding) => <HoldingRow holding={holding} />}
       header={
         holdings.length > 0 && (
           <>
             <TotalValueHero portfolio={portfolio} />
             <AllocationCard holdings={holdings} />
+            <FollowHoldingsButton holdings={holdings} />
             <GroupHeading title={t('wealth.holdings')} />
           </>
         )
@@ -73,23 +49,28 @@ export default function PortfolioOverview({ portfolio }: PortfolioOverviewProps)
         />
       }
       footer={
-        <Confirmation
-          isDestructive
-          title={t('wealth.revokeTitle')}
-          message={t('wealth.revokeMessage')}
-          confirmLabel={t('wealth.revoke')}
-          onConfirm={() => changeConsent.run(false)}
-        >
-          {(askForConfirmation) => (
-            <OnlineButton
-              isCompact
-              variant="text"
-              label={t('wealth.revoke')}
-              isBusy={changeConsent.isPending}
-              onPress={askForConfirmation}
-            />
-          )}
-        </Confirmation>
+        <>
+          <ServiceLinks
+            serviceKeys={holdings.length > 0 ? ['income', 'dividendTax'] : ['demoTrading', 'partnerApps']}
+          />
+          <Confirmation
+            isDestructive
+            title={t('wealth.revokeTitle')}
+            message={t('wealth.revokeMessage')}
+            confirmLabel={t('wealth.revoke')}
+            onConfirm={() => changeConsent.run(false)}
+          >
+            {(askForConfirmation) => (
+              <OnlineButton
+                isCompact
+                variant="text"
+                label={t('wealth.revoke')}
+                isBusy={changeConsent.isPending}
+                onPress={askForConfirmation}
+              />
+            )}
+          </Confirmation>
+        </>
       }
     />
   );

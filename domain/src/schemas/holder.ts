@@ -39,14 +39,17 @@ export const IncomeEntrySchema = BenefitPaymentSchema.pick({
   taxWithheld: true,
   net: true,
 }).extend({
-  /** True for an announced dividend that has not been paid. */
-  isEstimate: z.boolean(),
+  /** `estimate` and `overdue` are announced dividends without a payment, before and after it was due. */
+  status: z.enum(['paid', 'estimate', 'overdue']),
   /** The payment date, or the ex-date while no payment date is announced. */
   date: CalendarDateSchema,
   payDate: CalendarDateSchema.nullable(),
   lastDayToBuy: CalendarDateSchema.nullable(),
+  /** The factors of `gross`. Null for a payment. */
+  basis: z.object({ units: z.number(), amountPerShare: z.number() }).nullable(),
 });
 export type IncomeEntry = z.infer<typeof IncomeEntrySchema>;
+export type IncomeStatus = IncomeEntry['status'];
 
 const HolderRecordSchema = z.object({ id: RecordIdSchema.nullish(), memberId: RecordIdSchema, symbol: SymbolSchema });
 

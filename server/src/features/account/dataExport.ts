@@ -16,7 +16,7 @@ import { listShortcuts } from '../shortcuts/queries';
 import { listTickets } from '../tickets/queries';
 import { listWatchItems } from '../watchlist/queries';
 import { getWealthConsent } from '../wealth/consent';
-import { listHoldings } from '../wealth/queries';
+import { listHoldings, listUnitChanges } from '../wealth/queries';
 
 const MAX_EXPORTED_NOTIFICATION_COUNT = 100_000;
 
@@ -45,6 +45,7 @@ export async function exportUserData(
     shortcuts: await listShortcuts(db, userId),
     wealthConsent,
     holdings: wealthConsent.granted ? await listHoldings(db, userId, language) : null,
+    unitChanges: wealthConsent.granted ? await listUnitChanges(db, userId) : null,
     holderRegistrations: holder ? await listHolderRegistrations(db, holder, language) : null,
     payments: holder ? await listPayments(db, holder) : null,
     holderRequests: holder ? await listTickets(db, userId, HOLDER_REQUEST_TYPES, language) : null,

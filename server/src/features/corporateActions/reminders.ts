@@ -1,5 +1,6 @@
 import { addCalendarDays, getBangkokDate, type CalendarDate } from '@tonkla/domain/bangkokTime';
 import {
+  describeDeadline,
   describeExDate,
   EX_DATE_REMINDER_SEPARATOR,
   EX_DATE_REMINDER_TITLE,
@@ -8,6 +9,7 @@ import {
   REMINDER_LOOKAHEAD_DAYS,
 } from '@tonkla/domain/exDateReminders';
 import type { CorporateAction } from '@tonkla/domain/schemas/corporateActions';
+import type { TradingCalendar } from '@tonkla/domain/tradingCalendar';
 import { sql, type RawBuilder } from 'kysely';
 
 import { listCorporateActions } from './queries';
@@ -18,14 +20,21 @@ import { createRecordset } from '../../db/recordset';
 import { loadTradingCalendar } from '../market/queries';
 import { createNotificationsFromQuery } from '../notifications/createNotifications';
 
-async function listDueActions(db: Database, today: CalendarDate): Promise<CorporateAction[]> {
-  const calendar = await loadTradingCalendar(db);
+async function listDueActions(
+  db: Database,
+  calendar: TradingCalendar,
+  today: CalendarDate,
+): Promise<CorporateAction[]> {
   const actions = await listCorporateActions(db, { from: today, to: addCalendarDays(today, REMINDER_LOOKAHEAD_DAYS) });
   return actions.filter((action) => getReminderDates(calendar, action.exDate).includes(today));
 }
 
 /** Selects one row per member who has reminders on, with the followed `actions` not yet sent to them today. */
-function selectPendingReminders(actions: CorporateAction[], today: CalendarDate): RawBuilder<unknown> {
+function selectPendingReminders(
+  actions: CorporateAction[],
+  calendar: TradingCalendar,
+  today: CalendarDate,
+): RawBuilder<unknown> {
   const rows = actions.map((action, index) => ({
     index,
     id: action.id,
@@ -37,8 +46,10 @@ function selectPendingReminders(actions: CorporateAction[], today: CalendarDate)
   return sql`
     SELECT watch_items.user_id, array_agg(input.id) AS action_ids, min(input.path) AS path,
       jsonb_build_object(
-        'th', string_agg(input.th, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index),
+        'th', string_agg(input.th, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index)
+          || ${describeDeadline(calendar, today, 'th')},
         'en', string_agg(input.en, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index)
+          || ${describeDeadline(calendar, today, 'en')}
       ) AS body
     FROM ${createRecordset(rows, { index: 'integer', id: 'text', symbol: 'text', th: 'text', en: 'text', path: 'text' })}
     JOIN watch_items USING (symbol)
@@ -52,7 +63,8 @@ function selectPendingReminders(actions: CorporateAction[], today: CalendarDate)
 export async function sendExDateReminders(context: ServerContext): Promise<void> {
   const today = getBangkokDate(context.clock.now());
   await context.db.deleteFrom('sentExDateReminders').where('sentOn', '<', today).execute();
-  const actions = await listDueActions(context.db, today);
+  const calendar = await loadTradingCalendar(context.db);
+  const actions = await listDueActions(context.db, calendar, today);
   if (actions.length === 0) return;
 
   await context.db.transaction().execute(async (transaction) => {
@@ -61,7 +73,7 @@ export async function sendExDateReminders(context: ServerContext): Promise<void>
     await sql`
       CREATE TEMPORARY TABLE pending_reminders (user_id uuid, action_ids text[], path text, body jsonb)
       ON COMMIT DROP`.execute(transaction);
-    await sql`INSERT INTO pending_reminders ${selectPendingReminders(actions, today)}`.execute(transaction);
+    await sql`INSERT INTO pending_reminders ${selectPendingReminders(actions, calendar, today)}`.execute(transaction);
 
     const selection = sql`
       SELECT user_id, 'xdReminder', ${`ex-date:${today}:`} || action_ids[1], ${EX_DATE_REMINDER_TITLE}::jsonb, body, path

@@ -3,7 +3,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createSecurities } from '../../../test/marketRecords';
 import { getInbox } from '../../../test/pushRecorder';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { TEST_START_TIME } from '../../../test/testServer';
 
 const server = setUpTestServer();
 const BANK_REQUEST = {
@@ -44,7 +43,7 @@ describe('payments', () => {
     expect(await getPayments()).toMatchObject([{ gross: 200 }]);
   });
 
-  test.each([{ net: 95 }, { corporateTaxRate: 0.2 }])('%j is refused', async (overrides) => {
+  test.each([{ net: 95 }, { corporateTaxRate: 0.2 }, { payDate: '2053-04-25' }])('%j is refused', async (overrides) => {
     expect((await putPayment(overrides)).status).toBe(422);
   });
 
@@ -94,6 +93,18 @@ describe('requests', () => {
     expect((await member.post('/me/holder/requests', BANK_REQUEST)).body.details.accountNumber).toBe('1234567890');
   });
 
+  test('a request sent twice is stored once', async () => {
+    await member.post('/me/holder/requests', BANK_REQUEST);
+    await member.post('/me/holder/requests', BANK_REQUEST);
+    expect((await member.get('/me/holder/requests')).body).toHaveLength(1);
+  });
+
+  test('the back office still lists a request that is in progress', async () => {
+    const { reference } = (await member.post('/me/holder/requests', BANK_REQUEST)).body;
+    await server.office.put(`/office/tickets/${reference}/reply`, { reply: 'Checking', status: 'inProgress' });
+    expect((await server.office.get('/office/tickets')).body).toContainEqual(expect.objectContaining({ reference }));
+  });
+
   test('the receipt mail holds no account number', async () => {
     const { body } = await member.post('/me/holder/requests', BANK_REQUEST);
     await server.runJobs();
@@ -125,24 +136,40 @@ describe('income', () => {
     expect((await member.get('/me/income')).body.code).toBe('consent_required');
   });
 
-  test('estimates announced dividends on the holdings', async () => {
-    const { memberId } = member.user;
-    await member.put('/me/wealth-consent', { granted: true });
-    await server.putRecords('securities', createSecurities('AAA'));
-    await server.putRecords('actions', [{ symbol: 'AAA', type: 'XD', exDate: '2026-08-17', amountPerShare: 0.5 }]);
-    await server.putRecords('holdings', [
-      {
-        memberId,
-        symbol: 'AAA',
-        assetClass: 'equity',
-        units: 1000,
-        marketValue: 1,
-        source: 'Depository',
-        asOf: TEST_START_TIME,
-      },
-    ]);
-    expect((await member.get('/me/income')).body).toMatchObject([
-      { isEstimate: true, net: 450, lastDayToBuy: '2026-08-14' },
-    ]);
+  describe('with a dividend that went ex on 10 August', () => {
+    const putUnits = (date, units) =>
+      server.putRecords('holdings', [
+        {
+          memberId: member.user.memberId,
+          symbol: 'AAA',
+          assetClass: 'equity',
+          units,
+          marketValue: 1,
+          source: 'Depository',
+          asOf: `${date}T17:00:00+07:00`,
+        },
+      ]);
+    const getIncome = async () => (await member.get('/me/income')).body;
+
+    beforeEach(async () => {
+      await member.put('/me/wealth-consent', { granted: true });
+      await server.putRecords('securities', createSecurities('AAA'));
+      await server.putRecords('actions', [{ symbol: 'AAA', type: 'XD', exDate: '2026-08-10', amountPerShare: 0.5 }]);
+      await putUnits('2026-08-07', 1000);
+    });
+
+    test('it is estimated on the holdings', async () => {
+      expect(await getIncome()).toMatchObject([{ status: 'estimate', net: 450, lastDayToBuy: '2026-08-07' }]);
+    });
+
+    test.each([0, 5000])('a later snapshot of %s units does not change the estimate', async (units) => {
+      await putUnits('2026-08-11', units);
+      expect(await getIncome()).toMatchObject([{ net: 450 }]);
+    });
+
+    test('a correction of the earlier snapshot changes the estimate', async () => {
+      await putUnits('2026-08-07', 2000);
+      expect(await getIncome()).toMatchObject([{ net: 900 }]);
+    });
   });
 });

@@ -9,7 +9,7 @@ import type { Feature } from '../feature';
 import { listPayments, requireHolder } from '../holder/queries';
 import type { MarketCache } from '../market/marketCache';
 import { assertWealthConsent } from '../wealth/consent';
-import { listHoldings } from '../wealth/queries';
+import { listUnitChanges } from '../wealth/queries';
 
 /** Dividends are matched to payments, and estimated, this far on each side of today. */
 const ACTION_WINDOW_DAYS = 2 * 366;
@@ -21,17 +21,17 @@ async function listIncome(
 ): Promise<IncomeEntry[]> {
   const holder = await requireHolder(db, userId);
   await assertWealthConsent(db, userId);
-  const [payments, holdings] = await Promise.all([listPayments(db, holder), listHoldings(db, userId, 'en')]);
+  const [payments, unitChanges] = await Promise.all([listPayments(db, holder), listUnitChanges(db, userId)]);
 
   const today = getBangkokDate(clock.now());
   const actions = await listCorporateActions(db, {
     from: addCalendarDays(today, -ACTION_WINDOW_DAYS),
     to: addCalendarDays(today, ACTION_WINDOW_DAYS),
-    symbols: [...new Set([...holdings, ...payments].map((record) => record.symbol))],
+    symbols: [...new Set([...unitChanges, ...payments].map((record) => record.symbol))],
   });
   return buildIncomeEntries({
     payments,
-    holdings,
+    unitChanges,
     actions,
     today,
     calendar: marketCache.getState().reference.calendar,

@@ -1,4 +1,5 @@
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
+import type { UnitChange } from '@tonkla/domain/entitlement';
 import type { Language } from '@tonkla/domain/language';
 import type { Holding } from '@tonkla/domain/schemas/wealth';
 
@@ -38,4 +39,17 @@ export async function listHoldings(db: Database, userId: string, language: Langu
     asOf: toBangkokIsoString(row.asOf),
     isListed: row.listedSymbol !== null,
   }));
+}
+
+/** Lists every change in the user's units, oldest first. The caller must have checked the user's consent. */
+export async function listUnitChanges(db: Database, userId: string): Promise<UnitChange[]> {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('members', 'members.email', 'users.email')
+    .innerJoin('unitChanges', 'unitChanges.memberId', 'members.memberId')
+    .select(['source', 'symbol', 'units', 'asOf'])
+    .where('users.id', '=', userId)
+    .orderBy('asOf')
+    .execute();
+  return rows.map((row) => ({ ...row, units: Number(row.units), asOf: toBangkokIsoString(row.asOf) }));
 }

@@ -1,0 +1,51 @@
+import Big from 'big.js';
+
+import { type CalendarDate, getBangkokDate } from './bangkokTime';
+import { isSplit } from './corporateActions';
+import { sumDecimals } from './decimal';
+import { groupBy } from './groupBy';
+import type { CorporateAction } from './schemas/corporateActions';
+import type { Holding } from './schemas/wealth';
+import { getCumulativeSplitFactor, type Split } from './splits';
+
+/** From `asOf` on, `source` reported `units` of `symbol`. */
+export type UnitChange = Pick<Holding, 'source' | 'symbol' | 'units' | 'asOf'>;
+
+export interface Entitlement {
+  /** What the sources last reported before the ex-date. */
+  reportedUnits: Big;
+  /** What the sources that began to report on or after the ex-date had in their first report. */
+  presumedUnits: Big;
+}
+
+/** Converts the units of `change` to shares of `date`, which may be before or after its `asOf`. */
+function convertUnits(change: UnitChange, splits: readonly Split[], date: CalendarDate): Big {
+  const changeDate = getBangkokDate(change.asOf);
+  return new Big(change.units)
+    .times(getCumulativeSplitFactor(splits, changeDate, date))
+    .div(getCumulativeSplitFactor(splits, date, changeDate));
+}
+
+/** Returns a function that counts the units on which an action is owed. `changes` must be in chronological order. */
+export function createEntitlementCounter(
+  changes: readonly UnitChange[],
+  actions: readonly CorporateAction[],
+): (action: CorporateAction) => Entitlement {
+  const changesBySource = groupBy(changes, (change) => change.source);
+  const changesBySymbol = groupBy(changes, (change) => change.symbol);
+  const splitsBySymbol = groupBy(actions.filter(isSplit), (split) => split.symbol);
+  const isInFirstReport = ({ source, asOf }: UnitChange): boolean => changesBySource.get(source)?.[0]?.asOf === asOf;
+
+  return ({ symbol, exDate }) => {
+    const symbolChanges = changesBySymbol.get(symbol) ?? [];
+    const earlierChanges = symbolChanges.filter((change) => getBangkokDate(change.asOf) < exDate);
+    const latestChangeBySource = new Map(earlierChanges.map((change) => [change.source, change]));
+    const sumUnits = (summedChanges: UnitChange[]): Big =>
+      sumDecimals(summedChanges.map((change) => convertUnits(change, splitsBySymbol.get(symbol) ?? [], exDate)));
+
+    return {
+      reportedUnits: sumUnits([...latestChangeBySource.values()]),
+      presumedUnits: sumUnits(symbolChanges.slice(earlierChanges.length).filter(isInFirstReport)),
+    };
+  };
+}
