@@ -21,19 +21,21 @@ interface SignInFlow {
 
 /** Returns a function that leaves Sign-in once `user` is signed in. */
 function useSignInCompletion(): (user: User | null) => void {
-  const { stores, followSync } = useServices();
+  const { t } = useTranslation();
+  const { stores, followSync, showToast } = useServices();
   const navigation = useNavigationContainerRef();
   const askForNotifications = useNotificationPrompt();
 
   return (user) => {
     if (!user) return;
-    const { expiredUserId, changeAfterSignIn } = stores.session.getState();
+    const { expiredUserId, changeAfterSignIn, taskAfterSignIn } = stores.session.getState();
     stores.settings.setState({ hasChosenVisitor: false });
     if (changeAfterSignIn) {
       followSync.enqueueChange(changeAfterSignIn);
       askForNotifications();
     }
     void followSync.flushChanges();
+    if (taskAfterSignIn) showToast({ ...taskAfterSignIn, kind: 'info', body: t('auth.tapToContinue') });
     // Me offers to withdraw a pending deletion.
     if (user.id === expiredUserId && !user.deletionRequestedAt) goBack();
     else navigation.reset({ routes: [{ name: '(tabs)', state: { routes: [{ name: 'me' }] } }] });
@@ -46,10 +48,13 @@ export function useSignInFlow(): SignInFlow {
   const language = useLanguage();
   const completeSignIn = useSignInCompletion();
 
-  useEffect(() => () => stores.session.setState({ expiredUserId: null, changeAfterSignIn: null }), [stores]);
+  useEffect(
+    () => () => stores.session.setState({ expiredUserId: null, changeAfterSignIn: null, taskAfterSignIn: undefined }),
+    [stores],
+  );
 
-  const { mutate, isPending, isError } = useMutation({
-    mutationFn: () => session.signIn({ lang: language, theme: scheme }),
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (previousError: Error | null) => session.signIn({ lang: language, theme: scheme }, previousError),
     onSuccess: completeSignIn,
   });
 
@@ -61,7 +66,7 @@ export function useSignInFlow(): SignInFlow {
     else returnToTab('/market');
   }
 
-  return { signIn: mutate, isSigningIn: isPending, hasFailed: isError, continueAsVisitor };
+  return { signIn: () => mutate(error), isSigningIn: isPending, hasFailed: error !== null, continueAsVisitor };
 }
 
 /** Completes a sign-in whose redirect arrives after the user returned by the app's icon, or after a restart. */

@@ -7,9 +7,10 @@ import type {
   Topic,
 } from '@tonkla/domain/schemas/content';
 
+import { hasStatus } from '@/api/apiError';
 import { fetchContent, fetchContentFeed, fetchPlaylist, fetchPlaylists, fetchTopics } from '@/api/content';
 
-import { usePagedResource, type ListResource } from './usePagedResource';
+import { type ListResource, useListedItem, usePagedResource } from './usePagedResource';
 import { useResource, type Resource } from './useResource';
 
 const PAGE_SIZE = 20;
@@ -28,12 +29,20 @@ export function useContent(id: string): Resource<Content> {
   return useResource({ key: ['content', id], fetchData: (http) => fetchContent(http, id) });
 }
 
+/** Known from the feed until the whole item has loaded. */
+export function useContentSummary(id: string): Resource<ContentSummary> {
+  const content = useContent(id);
+  const listedContent = useListedItem<ContentSummary>('contentFeed', (item) => item.id === id);
+  return content.data || hasStatus(content.error, 404) ? content : { ...content, data: listedContent };
+}
+
 export function usePlaylists(): Resource<Playlist[]> {
   return useResource({ key: ['playlists'], fetchData: fetchPlaylists });
 }
 
-export function usePlaylist(id: string): Resource<PlaylistDetail> {
-  return useResource({ key: ['playlist', id], fetchData: (http) => fetchPlaylist(http, id) });
+/** Stays without data if there is no `id`. */
+export function usePlaylist(id = ''): Resource<PlaylistDetail> {
+  return useResource({ key: ['playlist', id], fetchData: (http) => fetchPlaylist(http, id), enabled: id !== '' });
 }
 
 export function useTopics(): Resource<Topic[]> {

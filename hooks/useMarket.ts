@@ -31,7 +31,7 @@ import {
   fetchTradingSchedule,
 } from '@/api/market';
 
-import { usePagedResource, type ListResource } from './usePagedResource';
+import { type ListResource, useListedItem, usePagedResource } from './usePagedResource';
 import { useResource, type Resource, type ResourceUsage } from './useResource';
 import { useWatchlist } from './useWatchlist';
 
@@ -105,11 +105,14 @@ export function useChartHistory(
   return { range, history: useHistory(symbol, range) };
 }
 
-/** A followed security that was never opened is known from the watchlist. */
+/** A security that was never opened may be known from the watchlist or a price list. */
 export function useSecurity(symbol: string): Resource<Security> {
   const security = useResource({ key: ['security', symbol], fetchData: (http) => fetchSecurity(http, symbol) });
   const followedSecurity = useWatchlist().data?.find((item) => item.symbol === symbol);
-  return security.data || hasStatus(security.error, 404) ? security : { ...security, data: followedSecurity };
+  const listedSecurity = useListedItem<Security>('securities', (item) => item.symbol === symbol);
+  return security.data || hasStatus(security.error, 404)
+    ? security
+    : { ...security, data: followedSecurity ?? listedSecurity };
 }
 
 export function useSectors(): Resource<Sector[]> {

@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { SERVICES, type ServiceKey } from '@/constants/services';
 
-import { useIsMember } from './useSession';
+import { useMemberGuard } from './useSession';
 
 export function useOpenService(): (serviceKey: ServiceKey) => void {
-  const isMember = useIsMember();
+  const { t } = useTranslation();
+  const guardMember = useMemberGuard();
+
   return (serviceKey) => {
     const { href, isMemberOnly } = SERVICES[serviceKey];
-    router.push(isMemberOnly && !isMember ? '/sign-in' : href);
+    const openScreen = (): void => router.push(href);
+    if (isMemberOnly) guardMember(openScreen, { title: t(`services.${serviceKey}.name`), onPress: openScreen });
+    else openScreen();
   };
 }

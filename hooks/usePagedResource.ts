@@ -54,3 +54,13 @@ export function usePagedResource<Item>({
 
   return { data: items, error, refetch, isLoadingMore: isFetchingNextPage, loadMore };
 }
+
+/** Finds an item in the loaded pages of `resourceName`, so that its own screen can show it before a response. */
+export function useListedItem<Item>(resourceName: string, isMatch: (item: Item) => boolean): Item | undefined {
+  const { queryClient } = useServices();
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: [useOwnerId(), resourceName] })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(isMatch);
+}

@@ -39,6 +39,12 @@ export function usePushMessages(): void {
   const markAsRead = useMarkRead(ignoreError);
   usePushRegistration();
 
+  function openMessage({ id, path }: Pick<PushMessage, 'id' | 'path'>): void {
+    // Without a gateway the notification is the phone's own reminder, which has no id in the inbox.
+    if (platform.push) markAsRead.run({ id });
+    openNotificationPath(path);
+  }
+
   const handleMessage = useEffectEvent((message: PushMessage) => {
     if (!userId || !recordPush(stores.receivedPushes, message.id)) return;
     // Whatever the message tells of, such as a seat or a halt, has changed on the server too.
@@ -48,18 +54,10 @@ export function usePushMessages(): void {
       platform.notifications.presentNotification(message).catch(ignoreError);
       return;
     }
-    const { id, title, body, path } = message;
-    showToast({
-      kind: 'notification',
-      title,
-      body,
-      onPress() {
-        markAsRead.run({ id });
-        openNotificationPath(path);
-      },
-    });
+    showToast({ kind: 'notification', title: message.title, body: message.body, onPress: () => openMessage(message) });
   });
+  const handleOpen = useEffectEvent(openMessage);
 
   useEffect(() => platform.push?.onMessage((message) => handleMessage(message)), [platform]);
-  useEffect(() => platform.notifications.onOpen(openNotificationPath), [platform]);
+  useEffect(() => platform.notifications.onOpen((notification) => handleOpen(notification)), [platform]);
 }

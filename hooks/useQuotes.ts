@@ -65,8 +65,15 @@ export function useQuote(symbol: string): Resource<Quote | null> {
   return mapResource(useQuotes(`security:${symbol}`, [symbol]), (quotes) => quotes[symbol] ?? null);
 }
 
+type QuoteResults = Omit<Resource<QuotesBySymbol>, 'refetch'>;
+
+/** Returns undefined while the quote of `symbol` is loading, and null if there is none or loading failed. */
+export function selectQuote({ data, error }: QuoteResults, symbol: string): Quote | null | undefined {
+  return error ? (data?.[symbol] ?? null) : data?.[symbol];
+}
+
 interface VisibleQuotes {
-  quotes: QuotesBySymbol;
+  quotes: QuoteResults;
   setVisibleRows(rowIndexes: number[]): void;
 }
 
@@ -86,7 +93,10 @@ export function useVisibleQuotes(symbols: string[]): VisibleQuotes {
   });
 
   return {
-    quotes: results.reduce<QuotesBySymbol>((quotes, result) => ({ ...quotes, ...result.data }), {}),
+    quotes: {
+      data: results.reduce<QuotesBySymbol>((quotes, result) => ({ ...quotes, ...result.data }), {}),
+      error: results.find((result) => result.error)?.error ?? null,
+    },
     setVisibleRows(rowIndexes) {
       if (rowIndexes.length === 0) return;
       setFirstChunkIndex(Math.floor(Math.min(...rowIndexes) / ROWS_PER_CHUNK));

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/context';
-import { VISITOR_ID, type SessionState } from '@/store/session';
+import { type InterruptedTask, type SessionState, VISITOR_ID } from '@/store/session';
 
 export function useSessionState<Name extends keyof SessionState>(name: Name): SessionState[Name] {
   return useStore(useServices().stores.session, (state) => state[name]);
@@ -17,8 +17,14 @@ export function useOwnerId(): string {
   return useSessionState('userId') ?? VISITOR_ID;
 }
 
-/** Returns a function that runs its action for a member, and opens Sign-in for a visitor. */
-export function useMemberGuard(): (action: () => void) => void {
+/** Returns a function that runs `action` for a member. A visitor goes to Sign-in, which then offers `task`. */
+export function useMemberGuard(): (action: () => void, task?: InterruptedTask) => void {
+  const { session } = useServices().stores;
   const isMember = useIsMember();
-  return (action) => (isMember ? action() : router.push('/sign-in'));
+
+  return (action, task) => {
+    if (isMember) return action();
+    session.setState({ taskAfterSignIn: task });
+    router.push('/sign-in');
+  };
 }

@@ -28,6 +28,10 @@ export const commonMessages = {
       en: 'We could not reach the server. Check your connection.',
       th: 'เชื่อมต่อไม่ได้ กรุณาตรวจสอบอินเทอร์เน็ต',
     },
+    unconfirmed: {
+      en: 'The server did not answer, so this may not have gone through. Check your connection.',
+      th: 'ไม่ได้รับการตอบกลับ รายการนี้อาจยังไม่สำเร็จ กรุณาตรวจสอบอินเทอร์เน็ต',
+    },
     needsConnection: {
       en: 'You are offline. Connect to the internet to do this.',
       th: 'คุณออฟไลน์อยู่ กรุณาเชื่อมต่ออินเทอร์เน็ตก่อนทำรายการ',
@@ -73,6 +77,7 @@ export const commonMessages = {
       en: 'We could not sign you in. Check your connection and try again.',
       th: 'เข้าสู่ระบบไม่สำเร็จ กรุณาตรวจสอบอินเทอร์เน็ตแล้วลองอีกครั้ง',
     },
+    tapToContinue: { en: 'Tap to continue.', th: 'แตะเพื่อดำเนินการต่อ' },
     expired: { en: 'Your session has ended. Sign in again to continue.', th: 'การเข้าสู่ระบบสิ้นสุดแล้ว กรุณาเข้าสู่ระบบอีกครั้ง' },
     signOut: { en: 'Sign out', th: 'ออกจากระบบ' },
     signOutTitle: { en: 'Sign out?', th: 'ออกจากระบบ?' },

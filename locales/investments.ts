@@ -6,6 +6,10 @@ export const investmentsMessages = {
       en: 'See your shares, bonds, debentures and tax funds in one total.',
       th: 'ดูหุ้น พันธบัตร หุ้นกู้ และกองทุนลดหย่อนภาษีรวมในที่เดียว',
     },
+    noneReported: {
+      en: 'No holdings are registered to your e-mail address yet. They appear here once they are reported.',
+      th: 'ยังไม่พบหลักทรัพย์ที่ตรงกับอีเมลของคุณ เมื่อมีรายงานเข้ามาจะแสดงที่นี่โดยอัตโนมัติ',
+    },
     open: { en: 'Open My Wealth', th: 'เปิดพอร์ตของฉัน' },
     consentTitle: { en: 'See everything you hold', th: 'ดูทุกการลงทุนในที่เดียว' },
     consentMessage: {
@@ -80,7 +84,6 @@ export const investmentsMessages = {
       dividend: { en: 'Dividend', th: 'เงินปันผล' },
       interest: { en: 'Interest', th: 'ดอกเบี้ย' },
     },
-    gross: { en: 'Gross', th: 'ก่อนหักภาษี' },
     net: { en: 'Net', th: 'สุทธิ' },
     newRequest: { en: 'New request', th: 'ส่งคำขอใหม่' },
     invalidPostcode: { en: 'Enter the 5 digits of the postcode.', th: 'กรุณากรอกรหัสไปรษณีย์ 5 หลัก' },
@@ -99,10 +102,10 @@ export const investmentsMessages = {
     statuses: {
       paid: { en: 'Paid', th: 'จ่ายแล้ว' },
       estimate: { en: 'Estimate', th: 'ประมาณการ' },
-      overdue: { en: 'No payment on record', th: 'ยังไม่พบการจ่าย' },
+      overdue: { en: 'Not on record', th: 'ยังไม่พบการจ่าย' },
     },
     askDepository: { en: 'Not received? Ask the depository', th: 'หากยังไม่ได้รับเงิน แตะเพื่อแจ้งศูนย์รับฝาก' },
-    datePending: { en: 'pay date to be announced', th: 'รอประกาศวันจ่าย' },
+    datePending: { en: 'Pay date pending', th: 'รอประกาศวันจ่าย' },
     empty: { en: 'Nothing has been paid or announced for the selected year.', th: 'ยังไม่มีรายได้หรือการประกาศจ่ายในปีที่เลือก' },
     note: {
       en: 'An estimate is the announced dividend on your units as last reported before the ex-date, less {{rate}}% tax.',
@@ -122,7 +125,7 @@ export const investmentsMessages = {
     corporateRate: { en: 'Corporate tax rate', th: 'อัตราภาษีนิติบุคคล' },
     partlyUnknownRate: { en: 'Some rates unknown', th: 'บางรายการไม่ทราบอัตราภาษี' },
     unknownRate: { en: 'Rate unknown: no credit', th: 'ไม่ทราบอัตราภาษี จึงไม่มีเครดิต' },
-    question: { en: 'Should you include them in your tax return?', th: 'ควรนำเงินปันผลไปรวมคำนวณภาษีหรือไม่?' },
+    question: { en: 'Should you include them in your tax return?', th: 'ควรยื่นขอเครดิตภาษีหรือไม่?' },
     otherIncome: { en: 'Your other net income that year', th: 'เงินได้สุทธิอื่นของคุณในปีนั้น' },
     otherIncomeHint: {
       en: 'After expenses and allowances. It never leaves this phone.',
@@ -183,6 +186,7 @@ export const investmentsMessages = {
     waiting: { en: 'Waiting', th: 'รอราคาถึงเป้าหมาย' },
     reachedAt: { en: 'Reached {{time}}', th: 'ถึงเป้าหมายเมื่อ {{time}}' },
     count: { en: '{{waitingCount}} of {{limit}} alerts in use', th: 'ใช้แล้ว {{waitingCount}} จาก {{limit}} รายการ' },
-    empty: { en: 'Open a security and tap Price alert.', th: 'เปิดหน้าหลักทรัพย์แล้วแตะ เตือนราคา' },
+    add: { en: 'New alert', th: 'เพิ่มการเตือน' },
+    empty: { en: 'Choose a security and the price you are waiting for.', th: 'เลือกหลักทรัพย์และราคาที่คุณรออยู่' },
   },
 };

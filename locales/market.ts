@@ -35,6 +35,7 @@ export const marketMessages = {
     search: { en: 'Search symbol or name', th: 'ค้นหาชื่อย่อหรือชื่อบริษัท' },
     sector: { en: 'Sector', th: 'หมวดธุรกิจ' },
     allSectors: { en: 'All sectors', th: 'ทุกหมวดธุรกิจ' },
+    showSector: { en: 'Show {{name}}', th: 'ดูหมวด{{name}}' },
     noMatches: { en: 'No security matches your search.', th: 'ไม่พบหลักทรัพย์ที่ค้นหา' },
     rankings: {
       value: { en: 'Value', th: 'มูลค่า' },
@@ -133,7 +134,7 @@ export const marketMessages = {
     noActions: { en: 'No security has a mark on this day.', th: 'ไม่มีหลักทรัพย์ขึ้นเครื่องหมายในวันที่เลือก' },
     exDate: { en: 'Ex-date', th: 'วันที่ขึ้นเครื่องหมาย' },
     payDate: { en: 'Pay date', th: 'วันที่จ่าย' },
-    lastDayToBuy: { en: 'Last day to buy', th: 'วันซื้อวันสุดท้าย' },
+    lastDayToBuy: { en: 'Last day to buy', th: 'วันสุดท้ายที่ซื้อได้' },
     today: { en: 'Today', th: 'วันนี้' },
     ratio: { en: 'Ratio (held : new)', th: 'อัตราส่วน (เดิม : ใหม่)' },
     splitRatio: { en: '{{newCount}} new for {{oldCount}} held', th: '{{oldCount}} หุ้นเดิม เป็น {{newCount}} หุ้นใหม่' },

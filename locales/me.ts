@@ -5,6 +5,7 @@ export const meMessages = {
     watchlist: { en: 'Watchlist', th: 'รายการที่ติดตาม' },
     watchlistCount: { en: '{{followedCount}} of {{limit}} securities', th: '{{followedCount}} จาก {{limit}} หลักทรัพย์' },
     emptyWatchlist: { en: 'Follow a security from Market', th: 'เลือกติดตามหลักทรัพย์ได้จากเมนูตลาด' },
+    addSecurity: { en: 'Add a security', th: 'เพิ่มหลักทรัพย์' },
     addedToWatchlist: { en: 'Added to your watchlist.', th: 'เพิ่มในรายการที่ติดตามแล้ว' },
     browsePrices: { en: 'Browse prices', th: 'ดูราคาหลักทรัพย์' },
     followedNews: { en: 'Followed news', th: 'ข่าวที่ติดตาม' },

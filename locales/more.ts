@@ -94,7 +94,7 @@ export const moreMessages = {
     askForName: { en: 'Ask our staff for the network’s name.', th: 'สอบถามชื่อเครือข่ายได้จากเจ้าหน้าที่' },
     openOnAndroid: {
       en: 'At the exchange, open your phone’s Wi-Fi settings.',
-      th: 'เมื่ออยู่ที่ตลาดหลักทรัพย์ ให้เปิดการตั้งค่า Wi-Fi',
+      th: 'เปิดการตั้งค่า Wi-Fi เมื่ออยู่ที่ตลาดหลักทรัพย์',
     },
     openOnIos: {
       en: 'At the exchange, open Settings, go back to its first page and tap Wi-Fi.',

@@ -72,6 +72,9 @@ export const servicesMessages = {
       attended: { en: 'Attended', th: 'เข้าร่วมแล้ว' },
     },
     register: { en: 'Register', th: 'ลงทะเบียน' },
+    finishRegistering: { en: 'Register for {{title}}', th: 'ลงทะเบียน {{title}}' },
+    notCancellable: { en: 'No cancellations', th: 'ยกเลิกภายหลังไม่ได้' },
+    ended: { en: 'Ended', th: 'จบกิจกรรมแล้ว' },
     seatConfirmed: { en: 'Your seat is confirmed.', th: 'ยืนยันที่นั่งของคุณแล้ว' },
     fullTitle: { en: 'This event is full', th: 'ที่นั่งเต็มแล้ว' },
     waitlistOffer: {
@@ -108,7 +111,7 @@ export const servicesMessages = {
   },
   demo: {
     practice: { en: 'Practice', th: 'จำลอง' },
-    practiceNotice: { en: 'Practice only. No real money or shares.', th: 'สำหรับฝึกฝนเท่านั้น ไม่มีการซื้อขายจริง' },
+    practiceNotice: { en: 'Practice only. No real money or shares.', th: 'ใช้ฝึกฝนเท่านั้น ไม่มีการซื้อขายจริง' },
     accountValue: { en: 'Account value', th: 'มูลค่าพอร์ตจำลอง' },
     cash: { en: 'Cash', th: 'เงินสด' },
     unrealized: { en: 'Unrealised P/L', th: 'กำไร/ขาดทุนที่ยังไม่รับรู้' },
@@ -132,6 +135,7 @@ export const servicesMessages = {
     },
     oneLotLess: { en: '100 shares fewer', th: 'ลด 100 หุ้น' },
     oneLotMore: { en: '100 shares more', th: 'เพิ่ม 100 หุ้น' },
+    sellAll: { en: 'All my shares', th: 'ทั้งหมดที่มี' },
     sharesHeld: { en: 'Shares held', th: 'จำนวนหุ้นที่มี' },
     orderTotal: {
       buy: { en: 'Cost', th: 'ยอดที่ต้องจ่าย' },
@@ -142,8 +146,14 @@ export const servicesMessages = {
       sell: { en: 'Sell {{symbol}}', th: 'ขาย {{symbol}}' },
     },
     filled: {
-      buy: { en: 'Bought {{quantity}} {{symbol}} at {{price}}', th: 'ซื้อ {{symbol}} {{quantity}} หุ้น ที่ราคา {{price}}' },
-      sell: { en: 'Sold {{quantity}} {{symbol}} at {{price}}', th: 'ขาย {{symbol}} {{quantity}} หุ้น ที่ราคา {{price}}' },
+      buy: {
+        en: 'Bought {{quantity}} {{symbol}} at {{price}}',
+        th: 'ซื้อ {{symbol}} {{quantity}} หุ้น ที่ราคา {{price}} แล้ว',
+      },
+      sell: {
+        en: 'Sold {{quantity}} {{symbol}} at {{price}}',
+        th: 'ขาย {{symbol}} {{quantity}} หุ้น ที่ราคา {{price}} แล้ว',
+      },
     },
     refusals: {
       noPrice: { en: 'This security has no price to trade at.', th: 'หลักทรัพย์นี้ยังไม่มีราคาสำหรับซื้อขาย' },

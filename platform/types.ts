@@ -33,7 +33,7 @@ export interface LocalNotifications {
   /** Removes both scheduled and delivered notifications. */
   clearNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. */
-  onOpen(handler: (path: string) => void): Unsubscribe;
+  onOpen(handler: (notification: Pick<PushMessage, 'id' | 'path'>) => void): Unsubscribe;
 }
 
 export interface PushGateway {

@@ -1,6 +1,7 @@
-import type { AuthorizationRequest, Session } from '@tonkla/domain/schemas/session';
+import type { AuthorizationRequest, Session, SessionRequest } from '@tonkla/domain/schemas/session';
 import { z } from 'zod';
 
+import { hasErrorCode } from '@/api/apiError';
 import type { HttpClient } from '@/api/httpClient';
 import { createSession } from '@/api/session';
 import type { Platform } from '@/platform/types';
@@ -12,6 +13,19 @@ const PENDING_LIFETIME_MS = 30 * 60_000;
 const PendingAuthorizationSchema = z.object({ state: z.string(), codeVerifier: z.string(), expiresAt: z.number() });
 
 export type PageAppearance = Pick<AuthorizationRequest, 'lang' | 'theme'>;
+
+/** The code was not exchanged because no response came. It may still be valid. */
+export class InterruptedExchangeError extends Error {
+  constructor(readonly retryExchange: () => Promise<Session>) {
+    super('POST /session got no response');
+  }
+}
+
+function exchangeCode(http: HttpClient, request: SessionRequest): Promise<Session> {
+  return createSession(http, request).catch((error: unknown) => {
+    throw hasErrorCode(error, 'no_response') ? new InterruptedExchangeError(() => exchangeCode(http, request)) : error;
+  });
+}
 
 /** Exchanges the code in `redirectUrl`, once. Resolves to null if no pending request has that URL's state. */
 export async function completeAuthorization(
@@ -28,7 +42,7 @@ export async function completeAuthorization(
 
   await secureStorage.removeItem(STORAGE_KEY);
   if (Date.now() > expiresAt) throw new Error(`The authorization request has expired: expiresAt=${expiresAt}`);
-  return createSession(http, { code, codeVerifier, deviceName });
+  return exchangeCode(http, { code, codeVerifier, deviceName });
 }
 
 /** Runs the PKCE flow on the identity page. Resolves to null if the user leaves the page. */

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 
-import { hasStatus } from '@/api/apiError';
+import { hasErrorCode, hasStatus } from '@/api/apiError';
 import { createHttpClient, type HttpClient } from '@/api/httpClient';
 import { createI18n } from '@/locales';
 import type { Platform } from '@/platform/types';
@@ -55,7 +55,9 @@ export async function createServices(platform: Platform): Promise<Services> {
 
   function showError(error: unknown): void {
     // Sign-in explains an ended session itself.
-    if (!hasStatus(error, 401)) showToast({ kind: 'error', title: describeError(error, i18n.t) });
+    if (hasStatus(error, 401)) return;
+    const title = hasErrorCode(error, 'no_response') ? i18n.t('common.unconfirmed') : describeError(error, i18n.t);
+    showToast({ kind: 'error', title });
   }
 
   function flushQueues(isReachable: boolean): void {

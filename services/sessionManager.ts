@@ -9,7 +9,7 @@ import { generateSecret } from '@/utils/crypto';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { createActiveSession, type ActiveSession } from './activeSession';
-import { authorizeMember, completeAuthorization, type PageAppearance } from './authorization';
+import { authorizeMember, completeAuthorization, InterruptedExchangeError, type PageAppearance } from './authorization';
 import { loadCredentials, saveCredentials, type Credentials } from './credentials';
 import type { MemberData } from './memberData';
 import type { SignOutQueue } from './signOutQueue';
@@ -18,8 +18,8 @@ export interface SessionManager {
   getTokenSource(): TokenSource | undefined;
   /** Resumes the stored sign-in, if any, without the network. Rejects if secure storage fails. */
   restoreSession(): Promise<void>;
-  /** Resolves to null if the user cancels. */
-  signIn(appearance: PageAppearance): Promise<User | null>;
+  /** Resolves to null if the user cancels. `previousError` lets a retry skip the identity page. */
+  signIn(appearance: PageAppearance, previousError?: Error | null): Promise<User | null>;
   /** Completes a sign-in from a deep link. Resolves to null if none is waiting for `redirectUrl`. */
   resumeSignIn(redirectUrl: string): Promise<User | null>;
   signOut(): Promise<void>;
@@ -94,8 +94,12 @@ export function createSessionManager({
       if (credentials) await startSession(credentials);
     },
 
-    signIn(appearance) {
-      latestAttempt = authorizeMember(platform, http, appearance).then(adoptSession);
+    signIn(appearance, previousError) {
+      const authorization =
+        previousError instanceof InterruptedExchangeError
+          ? previousError.retryExchange()
+          : authorizeMember(platform, http, appearance);
+      latestAttempt = authorization.then(adoptSession);
       return latestAttempt;
     },
 

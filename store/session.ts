@@ -4,6 +4,12 @@ import type { PendingChange } from './followQueue';
 
 export const VISITOR_ID = 'visitor';
 
+/** Something that needed a member, and the way back to it. */
+export interface InterruptedTask {
+  title: string;
+  onPress(): void;
+}
+
 export interface SessionState {
   /** Null for a visitor. */
   userId: string | null;
@@ -11,6 +17,8 @@ export interface SessionState {
   expiredUserId: string | null;
   /** The follow that led a visitor to Sign-in. */
   changeAfterSignIn: PendingChange | null;
+  /** Any other task that led a visitor to Sign-in. */
+  taskAfterSignIn?: InterruptedTask;
   /** Whether a visitor may see the screen that the member last had open. */
   isLastScreenPublic?: boolean;
   /** What a member had typed in a form when their session expired. */

@@ -16,12 +16,16 @@ export function openSecurity(symbol: string): void {
   router.push({ pathname: '/security/[symbol]', params: { symbol } });
 }
 
+export function openPriceAlertForm(symbol: string): void {
+  router.push({ pathname: '/security/[symbol]/alert', params: { symbol } });
+}
+
 export function openOrderTicket(symbol: string): void {
   router.push({ pathname: '/demo/order/[symbol]', params: { symbol } });
 }
 
-export function openContent(id: string): void {
-  router.push({ pathname: '/content/[id]', params: { id } });
+export function openContent(id: string, playlistId?: string): void {
+  router.push({ pathname: '/content/[id]', params: playlistId ? { id, playlistId } : { id } });
 }
 
 export function openNewsItem(id: string): void {

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import Caption from '@/components/ui/Caption';
 import Chip from '@/components/ui/Chip';
 import Row from '@/components/ui/Row';
+import Skeleton from '@/components/ui/Skeleton';
 import Text from '@/components/ui/Text';
 import Touchable from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useSettings';
@@ -18,6 +19,7 @@ import ChangePill from './ChangePill';
 
 interface PriceRowProps {
   security: Pick<Security, 'symbol' | 'nameTh' | 'nameEn' | 'signs'> & { delisted?: boolean };
+  /** Undefined while it is loading. */
   quote: Quote | null | undefined;
   rank?: number;
   /** Replaces the company's name. */
@@ -49,11 +51,18 @@ function PriceRow({ security, quote, rank, subtitle, onPress }: PriceRowProps) {
         <Caption numberOfLines={1}>{subtitle ?? shortenCompanyName(getSecurityName(security, language))}</Caption>
       </View>
       <View style={styles.figures}>
-        <Row>
-          {quote && rank === undefined && <Caption>{formatTimeOrDate(quote.asOf, new Date(), language)}</Caption>}
-          <Text variant="heading">{formatAmount(quote?.last)}</Text>
-        </Row>
-        <ChangePill change={quote?.change ?? null} changePct={quote?.changePct ?? null} />
+        {quote === undefined ? (
+          <Skeleton width={88} height={32} />
+        ) : (
+          <>
+            {' '}
+            <Row>
+              {quote && rank === undefined && <Caption>{formatTimeOrDate(quote.asOf, new Date(), language)}</Caption>}
+              <Text variant="heading">{formatAmount(quote?.last)}</Text>
+            </Row>
+            <ChangePill change={quote?.change ?? null} changePct={quote?.changePct ?? null} />
+          </>
+        )}
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import RowGroup from '@/components/ui/RowGroup';
-import { useQuotes } from '@/hooks/useQuotes';
+import { selectQuote, useQuotes } from '@/hooks/useQuotes';
 import { openSecurity } from '@/utils/navigation';
 
 import PriceRow from './PriceRow';
@@ -12,7 +12,7 @@ interface RelatedSecuritiesProps {
 
 export default function RelatedSecurities({ symbols }: RelatedSecuritiesProps) {
   const { t } = useTranslation();
-  const quotes = useQuotes(`related:${symbols.join()}`, symbols).data;
+  const quotes = useQuotes(`related:${symbols.join()}`, symbols);
   return (
     <RowGroup title={t('news.related')}>
       {symbols.map((symbol) => (
@@ -20,7 +20,7 @@ export default function RelatedSecurities({ symbols }: RelatedSecuritiesProps) {
           key={symbol}
           security={{ symbol, nameTh: symbol, nameEn: symbol, signs: [] }}
           subtitle={t('news.viewSecurity')}
-          quote={quotes?.[symbol]}
+          quote={selectQuote(quotes, symbol)}
           onPress={openSecurity}
         />
       ))}

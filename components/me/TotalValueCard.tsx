@@ -33,7 +33,7 @@ export default function TotalValueCard() {
               <RefreshButton variant="hero" />
             </Row>
             <Column gap="card" align="flex-start">
-              <Text color="onHero">{t('wealth.linkInvitation')}</Text>
+              <Text color="onHero">{t(portfolio ? 'wealth.noneReported' : 'wealth.linkInvitation')}</Text>
               <Button isCompact icon="link" label={t('wealth.link')} onPress={openWealth} />
             </Column>
           </HeroCard>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import PriceRow from '@/components/market/PriceRow';
 import PreviewSection from '@/components/ui/PreviewSection';
-import { useQuotes } from '@/hooks/useQuotes';
+import { selectQuote, useQuotes } from '@/hooks/useQuotes';
 import { useWatchlist } from '@/hooks/useWatchlist';
 import { openSecurity } from '@/utils/navigation';
 
@@ -15,7 +15,7 @@ export default function WatchlistSection() {
   const { t } = useTranslation();
   const watchlist = useWatchlist();
   const previewSymbols = (watchlist.data ?? []).slice(0, PREVIEW_COUNT).map((security) => security.symbol);
-  const quotes = useQuotes('watchlist', previewSymbols).data;
+  const quotes = useQuotes('watchlist', previewSymbols);
   const followedCount = watchlist.data?.length;
   return (
     <PreviewSection
@@ -24,7 +24,12 @@ export default function WatchlistSection() {
       maxItemCount={PREVIEW_COUNT}
       empty={<EmptyWatchlist />}
       renderItem={(security) => (
-        <PriceRow key={security.symbol} security={security} quote={quotes?.[security.symbol]} onPress={openSecurity} />
+        <PriceRow
+          key={security.symbol}
+          security={security}
+          quote={selectQuote(quotes, security.symbol)}
+          onPress={openSecurity}
+        />
       )}
       onSeeAll={() => router.push('/me/watchlist')}
     />

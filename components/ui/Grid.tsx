@@ -22,9 +22,10 @@ export default function Grid({ children, isSizedByContent }: GridProps) {
   const flexBasis = useGridColumnCount() === 1 ? '100%' : '40%';
   return (
     <View style={styles.grid}>
-      {Children.map(children, (child) => (
-        <View style={[styles.cell, !isSizedByContent && { flexBasis }]}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, !isSizedByContent && { flexBasis }]}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -45,7 +45,7 @@ export default function LongList<Item>({
   const items = query.data ?? [];
 
   function getItemStyle(index: number): StyleProp<ViewStyle> {
-    if (layout === 'cards') return styles.card;
+    if (layout === 'cards') return index === 0 ? styles.firstCard : styles.card;
     return [styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow];
   }
 
@@ -83,7 +83,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   content: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
   header: { gap: space.card, paddingBottom: space.md },
   footer: { gap: space.card, paddingTop: space.card, paddingBottom: space.sm },
-  card: { paddingBottom: space.card },
+  firstCard: { paddingTop: space.xs },
+  card: { paddingTop: space.card },
   row: { backgroundColor: colors.card, borderColor: colors.hairline, borderWidth: 1, borderTopWidth: 0 },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },

@@ -39,7 +39,7 @@ export default function Markdown({ children }: MarkdownProps) {
 
 const useStyles = makeStyles(({ colors, space, type }) => {
   const text = { ...type.paragraph, color: colors.text, fontWeight: 'normal' } as const;
-  const heading = { ...text, borderBottomWidth: 0, marginTop: space.card, marginBottom: 0, paddingBottom: 0 };
+  const heading = { ...text, borderBottomWidth: 0, marginTop: space.card, marginBottom: space.xs, paddingBottom: 0 };
   return {
     text,
     li: text,
@@ -51,7 +51,7 @@ const useStyles = makeStyles(({ colors, space, type }) => {
     h2: { ...heading, ...type.title },
     h3: { ...heading, ...type.heading },
     h4: { ...heading, ...type.heading },
-    paragraph: { paddingVertical: space.sm },
+    paragraph: { paddingTop: space.xs, paddingBottom: space.sm },
     blockquote: { borderLeftColor: colors.accent, borderLeftWidth: 3, opacity: 1 },
     codespan: { ...text, fontStyle: 'normal', backgroundColor: colors.hairline },
     code: { backgroundColor: colors.hairline },

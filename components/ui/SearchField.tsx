@@ -8,9 +8,9 @@ import { useTheme } from '@/utils/themeContext';
 import IconButton from './IconButton';
 import TextField, { type TextFieldProps } from './TextField';
 
-type SearchFieldProps = Pick<TextFieldProps, 'label' | 'value' | 'onChangeText'>;
+type SearchFieldProps = Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'autoFocus'>;
 
-export default function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export default function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, size } = useTheme();
   const styles = useStyles();
@@ -29,6 +29,7 @@ export default function SearchField({ label, value, onChangeText }: SearchFieldP
       inputMode="search"
       autoCapitalize="none"
       autoCorrect={false}
+      autoFocus={autoFocus}
       maxLength={100}
       leading={<Feather name="search" size={size.icon - 2} color={colors.secondaryText} aria-hidden />}
       trailing={value !== '' && clearButton}

@@ -9,7 +9,14 @@ import { useFieldStyles } from './fieldStyles';
 
 type InputOptions = Pick<
   TextInputProps,
-  'placeholder' | 'inputMode' | 'maxLength' | 'multiline' | 'autoComplete' | 'autoCapitalize' | 'autoCorrect'
+  | 'placeholder'
+  | 'inputMode'
+  | 'maxLength'
+  | 'multiline'
+  | 'autoComplete'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'autoFocus'
 >;
 
 export interface TextFieldProps extends InputOptions {

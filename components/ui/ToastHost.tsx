@@ -73,8 +73,9 @@ export default function ToastHost() {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space, type }) => ({
-  host: { position: 'absolute', left: space.md, right: space.md, marginTop: space.sm },
+const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+  // Below the title bar, so that Back stays within reach.
+  host: { position: 'absolute', left: space.md, right: space.md, marginTop: size.touchTarget + 2 * space.sm },
   passive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',

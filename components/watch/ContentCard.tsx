@@ -24,9 +24,10 @@ import ThumbnailBadge from './ThumbnailBadge';
 
 interface ContentCardProps {
   content: ContentSummary;
+  playlistId?: string;
 }
 
-function ContentCard({ content }: ContentCardProps) {
+function ContentCard({ content, playlistId }: ContentCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -35,7 +36,7 @@ function ContentCard({ content }: ContentCardProps) {
   const streamState = getStreamState(content, now);
 
   return (
-    <Touchable onPress={() => openContent(content.id)}>
+    <Touchable onPress={() => openContent(content.id, playlistId)}>
       <Card isFlush>
         <Thumbnail url={content.thumbnailUrl} icon={CONTENT_ICONS[content.type]}>
           <Row isSpread style={styles.badges}>

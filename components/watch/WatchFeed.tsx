@@ -105,6 +105,11 @@ export default function WatchFeed() {
               </Touchable>
             </Row>
             {!isFiltered && <PlaylistCarousel />}
+            {!isFiltered && Boolean(feed.data?.length) && (
+              <Text role="heading" aria-level={2} variant="heading">
+                {t('watch.latest')}
+              </Text>
+            )}
           </>
         }
       />

@@ -4,11 +4,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 /** Schedules with timers, so a notification fires only while the tab is open. */
 export function createBrowserNotifications(): LocalNotifications {
-  const openHandlers = new Set<(path: string) => void>();
+  const openHandlers = new Set<(message: PushMessage) => void>();
   let timers: number[] = [];
 
-  async function presentNotification({ id, title, body, path }: PushMessage): Promise<void> {
-    new Notification(title, { body, tag: id }).onclick = () => openHandlers.forEach((handler) => handler(path));
+  async function presentNotification(message: PushMessage): Promise<void> {
+    const notification = new Notification(message.title, { body: message.body, tag: message.id });
+    notification.onclick = () => openHandlers.forEach((handler) => handler(message));
   }
 
   return {

@@ -5,8 +5,8 @@ import type { FxRate } from '@tonkla/domain/schemas/fx';
 import { getDateFromToday, getInstantFromNow, getInstantFromToday } from './dates';
 
 const AGENDA = {
-  th: '• แนวคิดพื้นฐานและตัวอย่างจริง (50 นาที)\n• ฝึกปฏิบัติกับพอร์ตจำลอง (40 นาที)\n• ถาม-ตอบกับวิทยากร (30 นาที)',
-  en: '• The ideas, with real examples (50 minutes)\n• Practice on a demo account (40 minutes)\n• Questions and answers (30 minutes)',
+  th: 'แนวคิดพื้นฐานและตัวอย่างจริง (50 นาที)\nฝึกปฏิบัติกับพอร์ตจำลอง (40 นาที)\nถาม-ตอบกับวิทยากร (30 นาที)',
+  en: 'The ideas, with real examples (50 minutes)\nPractice on a demo account (40 minutes)\nQuestions and answers (30 minutes)',
 };
 const AUDITORIUM = { th: 'หอประชุมชั้น 7 อาคารตลาดหลักทรัพย์', en: 'Auditorium, 7th floor, Exchange Building' };
 

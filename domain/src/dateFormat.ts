@@ -7,6 +7,8 @@ import { addCalendarDays, getBangkokDate, getBangkokTime, type CalendarDate, typ
 import type { Language } from './language';
 
 export const BUDDHIST_ERA_OFFSET = 543;
+const NO_BREAK_SPACE = '\u00A0';
+
 export const DATE_LOCALES = { th, en: enUS };
 
 export function formatYear(gregorianYear: number, language: Language): string {
@@ -27,7 +29,7 @@ export function formatDate(date: CalendarDate, language: Language): string {
 
 export function formatTime(instant: Instant, language: Language): string {
   const time = getBangkokTime(instant);
-  return language === 'th' ? `${time} น.` : time;
+  return language === 'th' ? `${time}${NO_BREAK_SPACE}น.` : time;
 }
 
 export function formatDateTime(instant: Instant, language: Language): string {
@@ -49,10 +51,11 @@ export function formatWeekday(weekday: number, pattern: 'EEEE' | 'EEEEEE', langu
   return formatDatePattern(addCalendarDays(knownSunday, weekday), pattern, language);
 }
 
+/** Returns two lines, so that a narrow row breaks neither a date nor a time. */
 export function formatTimeRange(start: Instant, end: Instant, language: Language): string {
   const date = getBangkokDate(start);
-  if (date !== getBangkokDate(end)) return `${formatDateTime(start, language)} – ${formatDateTime(end, language)}`;
-  return `${formatDate(date, language)} · ${getBangkokTime(start)}–${formatTime(end, language)}`;
+  if (date !== getBangkokDate(end)) return `${formatDateTime(start, language)} –\n${formatDateTime(end, language)}`;
+  return `${formatDatePattern(date, 'EEEE d MMM yyyy', language)}\n${getBangkokTime(start)}–${formatTime(end, language)}`;
 }
 
 /** Formats a video's length as `m:ss` or `h:mm:ss`. */

@@ -6,6 +6,7 @@ import {
   findPreviousTradingDay,
   getMarketStatus,
   shouldPollQuotes,
+  summarizeWeeklyHours,
 } from './tradingCalendar';
 
 const FRIDAY = '2027-02-19';
@@ -54,4 +55,12 @@ test.each([
   ['16:42:00', false],
 ])('on Sunday, quotes fetched on Friday at %s can have changed: %s', (time, expected) => {
   expect(canQuotesHaveChanged(calendar, createInstant(time), createInstant('11:00:00', '2027-02-21'))).toBe(expected);
+});
+
+test('weekdays with the same sessions are summarized as one range', () => {
+  const sessions = [...DEFAULT_TRADING_SESSIONS, { weekday: 6, opensAt: '10:00', closesAt: '12:00' }];
+  expect(summarizeWeeklyHours(sessions)).toEqual([
+    { firstWeekday: 1, lastWeekday: 5, hours: ['09:55–12:30', '13:55–16:40'] },
+    { firstWeekday: 6, lastWeekday: 6, hours: ['10:00–12:00'] },
+  ]);
 });

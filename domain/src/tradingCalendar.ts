@@ -8,6 +8,7 @@ import {
   toBangkokIsoString,
   type CalendarDate,
 } from './bangkokTime';
+import { groupBy } from './groupBy';
 import type { MarketPhase, MarketStatus, TradingSession } from './schemas/market';
 
 export const QUOTE_POLL_INTERVAL_MS = 15_000;
@@ -109,4 +110,22 @@ export function canQuotesHaveChanged(calendar: TradingCalendar, fetchedAt: Date,
 
 export function shouldPollQuotes(calendar: TradingCalendar, now: Date): boolean {
   return canQuotesHaveChanged(calendar, now, now);
+}
+
+interface WeeklyHours {
+  firstWeekday: number;
+  lastWeekday: number;
+  hours: string[];
+}
+
+/** Joins consecutive weekdays that have the same sessions. `sessions` must be in order of weekday and time. */
+export function summarizeWeeklyHours(sessions: readonly TradingSession[]): WeeklyHours[] {
+  const ranges: WeeklyHours[] = [];
+  for (const [weekday, daySessions] of groupBy(sessions, (session) => session.weekday)) {
+    const hours = daySessions.map(({ opensAt, closesAt }) => `${opensAt}–${closesAt}`);
+    const range = ranges.at(-1);
+    if (range?.lastWeekday === weekday - 1 && range.hours.join() === hours.join()) range.lastWeekday = weekday;
+    else ranges.push({ firstWeekday: weekday, lastWeekday: weekday, hours });
+  }
+  return ranges;
 }

@@ -94,11 +94,11 @@ describe('notifications', () => {
 
   test('the tap that launched the app is reported', () => {
     Notifications.getLastNotificationResponse.mockReturnValueOnce({
-      notification: { request: { content: { data: { path: '/news/1' } } } },
+      notification: { request: { identifier: '7', content: { data: { path: '/news/1' } } } },
     });
     const handleOpen = jest.fn();
     notifications.onOpen(handleOpen);
-    expect(handleOpen).toHaveBeenCalledWith('/news/1');
+    expect(handleOpen).toHaveBeenCalledWith({ id: '7', path: '/news/1' });
   });
 });
 

@@ -69,9 +69,9 @@ export function createLocalNotifications(): LocalNotifications {
     onOpen(handler) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
         const path = response?.notification.request.content.data?.path;
-        if (typeof path !== 'string') return;
+        if (!response || typeof path !== 'string') return;
         Notifications.clearLastNotificationResponse();
-        handler(path);
+        handler({ id: response.notification.request.identifier, path });
       }
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -215,3 +215,18 @@ test('a security shows its trailing dividend yield', async ({ page, backend }) =
   await page.goto('/security/aaa');
   await expectText(page, '6.56%');
 });
+
+test('a price is a dash only once loading it has failed', async ({ page }) => {
+  const heldRoute = new Promise((resolve) => page.route('**/quotes?*', resolve));
+  await page.goto('/market?segment=prices');
+  await expect(findPriceRow(page, 'S&J')).toHaveText('S&JS&J Company');
+  await (await heldRoute).abort();
+  await expect(findPriceRow(page, 'S&J')).toContainText('–');
+});
+
+test('a search that matches only a sector offers that sector', async ({ page }) => {
+  await page.goto('/market?segment=prices');
+  await fillField(page, 'Search symbol or name', 'fashion');
+  await tapButton(page, 'Show Fashion');
+  await expect(findPriceRows(page)).toHaveText([/^S&J/]);
+});

@@ -97,7 +97,7 @@ test.describe('cached holdings', () => {
   test('open offline', async ({ page, backend }) => {
     await disconnectApi(page, backend);
     await page.reload();
-    await tapButton(page, /^Savings bond/);
+    await tapButton(page, /Savings bond/);
     await expectText(page, '1,000.00');
   });
 
@@ -182,4 +182,13 @@ test('a cached profile gets the banner', async ({ page, backend, member }) => {
   await disconnectApi(page, backend);
   await page.reload();
   await expectText(page, /^Last updated/);
+});
+
+test('a listed security that was never opened shows its price and star offline', async ({ page, backend }) => {
+  await page.goto('/market?segment=prices');
+  await expect(findPriceRow(page, 'S&J')).toContainText('33.75');
+  await disconnectApi(page, backend);
+  await findPriceRow(page, 'S&J').click();
+  await expect(findButton(page, 'Follow S&J')).toBeVisible();
+  await expectText(page, '33.75');
 });

@@ -15,7 +15,7 @@ import {
   tapButton,
 } from './support/app';
 import { test } from './support/fixtures';
-import { followSymbol, getFollowedSymbols, grantConsent, seedHoldings, seedMarket } from './support/records';
+import { followSymbol, getFollowedSymbols, grantConsent, seedEvent, seedHoldings, seedMarket } from './support/records';
 
 test.beforeEach(({ backend }) => seedMarket(backend));
 
@@ -52,13 +52,32 @@ test('cancelling Sign-in leads back', async ({ page }) => {
   await expect(findButton(page, /^My Wealth/)).toBeVisible();
 });
 
-test('a failed sign-in can be retried', async ({ page, backend }) => {
+test('a sign-in whose last request fails is retried without a new code', async ({ page, backend }) => {
   await page.goto('/');
   await page.route('**/session', (route) => route.abort(), { times: 1 });
   await signInByMail(page, backend, 'retry@example.com');
   await expectText(page, /We could not sign you in/);
+  await tapButton(page, 'Retry');
+  await expect(findButton(page, 'Link holdings')).toBeVisible();
+});
+
+test('a refused sign-in is retried on the identity page', async ({ page, backend }) => {
+  await page.goto('/');
+  await page.route('**/session', (route) => route.fulfill({ status: 401 }), { times: 1 });
+  await signInByMail(page, backend, 'retry@example.com');
+  await expectText(page, /We could not sign you in/);
   await signInByMail(page, backend, 'retry@example.com');
   await expect(findButton(page, 'Link holdings')).toBeVisible();
+});
+
+test('a visitor who tapped Register is led back to the event after signing in', async ({ page, backend }) => {
+  await seedEvent(backend);
+  await page.goto('/events');
+  await tapButton(page, 'Register');
+  await signInByMail(page, backend, 'visitor@example.com');
+  await tapButton(page, /^Register for First steps/);
+  await tapButton(page, 'Register');
+  await expectText(page, 'Registered');
 });
 
 test('requests that meet a 401 together cause one refresh', async ({ page, backend, member }) => {
@@ -223,7 +242,7 @@ test('a deletion request whose reply is lost still clears the demo account', asy
   await page.goto('/more/deletion');
   await tapButton(page, 'Request data deletion');
   await confirmDialog(page, 'Request deletion');
-  await expectText(page, /We could not reach the server/);
+  await expectText(page, /The server did not answer/);
   await page.reload();
   await expect.poll(() => readStorage(page)).not.toContain(member.userId);
 });

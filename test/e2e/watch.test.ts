@@ -180,3 +180,31 @@ test('a lesson that ends in full screen moves on when full screen closes', async
   await page.evaluate(() => document.exitFullscreen());
   await expectText(page, '1 of 2 lessons');
 });
+
+test("tapping a topic's name follows it", async ({ page, member }) => {
+  await page.goto('/watch/topics');
+  await page.getByText('Tax', { exact: true }).click();
+  await expect.poll(() => member.callApi('GET', '/me/follows')).toMatchObject([{ targetId: 'tax' }]);
+});
+
+test('an item of a playlist leads to the next one', async ({ page, backend }) => {
+  await backend.putRecords('playlists', [
+    { id: 'start', title: 'Start here', contentIds: ['course', 'article', 'clip'] },
+  ]);
+  await page.goto('/watch/playlist/start');
+  await tapButton(page, /Sample article/);
+  await expectText(page, 'Next in this playlist');
+  await expect(findCards(page)).toHaveText([/Sample clip/]);
+});
+
+test('an item that was never opened can be followed offline', async ({ page, backend, member }) => {
+  await Promise.all([page.waitForResponse('**/me/follows'), page.goto('/watch')]);
+  await findCards(page).first().waitFor();
+  const reconnect = await disconnectApi(page, backend);
+  await findCards(page).first().click();
+  await tapButton(page, 'Follow');
+  await expect(findButton(page, 'Unfollow')).toBeVisible();
+  await reconnect();
+  await page.reload();
+  await expect.poll(() => member.callApi('GET', '/me/follows')).toHaveLength(1);
+});

@@ -33,6 +33,7 @@ export const SCREEN_PATHS = {
   income: '/income',
   'dividend-tax': '/dividend-tax',
   'price-alerts': '/price-alerts',
+  'price-alert-search': '/price-alerts/search',
   events: '/events',
   event: '/event/tax-planning',
   demo: '/demo',

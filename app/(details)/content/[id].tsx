@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import ListSkeleton from '@/components/ui/ListSkeleton';
 import QueryScreen from '@/components/ui/QueryScreen';
 import ContentDetail from '@/components/watch/detail/ContentDetail';
-import { useContent } from '@/hooks/useContent';
+import { useContentSummary } from '@/hooks/useContent';
 import { useIdParam } from '@/hooks/useRouteParams';
 
 export default function ContentScreen() {
   const { t } = useTranslation();
-  const content = useContent(useIdParam());
+  const content = useContentSummary(useIdParam());
   return (
     <QueryScreen
       title={content.data ? t(`watch.types.${content.data.type}`) : t('tabs.watch')}

@@ -4,16 +4,22 @@ import { useTranslation } from 'react-i18next';
 import PriceList from '@/components/market/prices/PriceList';
 import EmptyWatchlist from '@/components/me/EmptyWatchlist';
 import Caption from '@/components/ui/Caption';
+import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import Toolbar from '@/components/ui/Toolbar';
 import { useWatchlist } from '@/hooks/useWatchlist';
-import { openSecurity } from '@/utils/navigation';
+import { openMarketSegment, openSecurity } from '@/utils/navigation';
 
 export default function WatchlistScreen() {
   const { t } = useTranslation();
   const watchlist = useWatchlist();
   return (
-    <Screen title={t('me.watchlist')} isRefreshable isMemberOnly>
+    <Screen
+      title={t('me.watchlist')}
+      actions={<IconButton icon="plus" label={t('me.addSecurity')} onPress={() => openMarketSegment('prices')} />}
+      isRefreshable
+      isMemberOnly
+    >
       {watchlist.data && (
         <Toolbar>
           <Caption>

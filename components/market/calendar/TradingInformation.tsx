@@ -1,8 +1,7 @@
 import { getBangkokDate } from '@tonkla/domain/bangkokTime';
 import { formatDatePattern, formatDateTime, formatWeekday } from '@tonkla/domain/dateFormat';
-import { groupBy } from '@tonkla/domain/groupBy';
 import type { TradingSchedule } from '@tonkla/domain/schemas/market';
-import { getMarketStatus } from '@tonkla/domain/tradingCalendar';
+import { getMarketStatus, summarizeWeeklyHours } from '@tonkla/domain/tradingCalendar';
 import { useTranslation } from 'react-i18next';
 
 import DetailRow from '@/components/ui/DetailRow';
@@ -21,7 +20,6 @@ export default function TradingInformation({ schedule }: TradingInformationProps
   const language = useLanguage();
   const now = useNow();
   const { open, phase, nextChangeAt } = getMarketStatus(schedule, now);
-  const sessionsByWeekday = groupBy(schedule.sessions, (session) => session.weekday);
   const comingHolidays = schedule.holidays.filter((holiday) => holiday.date >= getBangkokDate(now));
   const nextChange = nextChangeAt
     ? t(open ? 'tradingInfo.closesAt' : 'tradingInfo.opensAt', { time: formatDateTime(nextChangeAt, language) })
@@ -31,11 +29,13 @@ export default function TradingInformation({ schedule }: TradingInformationProps
     <>
       <Notice icon="clock" tone={open ? 'up' : 'neutral'} title={t(`market.phases.${phase}`)} detail={nextChange} />
       <RowGroup title={t('tradingInfo.hours')}>
-        {[...sessionsByWeekday].map(([weekday, sessions]) => (
+        {summarizeWeeklyHours(schedule.sessions).map(({ firstWeekday, lastWeekday, hours }) => (
           <DetailRow
-            key={weekday}
-            label={formatWeekday(weekday, 'EEEE', language)}
-            value={sessions.map(({ opensAt, closesAt }) => `${opensAt}–${closesAt}`).join(', ')}
+            key={firstWeekday}
+            label={[...new Set([firstWeekday, lastWeekday])]
+              .map((weekday) => formatWeekday(weekday, 'EEEE', language))
+              .join(' – ')}
+            value={hours.join('\n')}
           />
         ))}
       </RowGroup>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import PriceRow from '@/components/market/PriceRow';
 import LongList from '@/components/ui/LongList';
 import type { ListResource } from '@/hooks/usePagedResource';
-import { useVisibleQuotes } from '@/hooks/useQuotes';
+import { selectQuote, useVisibleQuotes } from '@/hooks/useQuotes';
 
 interface PriceListProps {
   securities: ListResource<Security>;
@@ -19,7 +19,9 @@ export default function PriceList({ securities, empty, onSelect }: PriceListProp
       query={securities}
       empty={empty}
       getKey={(security) => security.symbol}
-      renderItem={(security) => <PriceRow security={security} quote={quotes[security.symbol]} onPress={onSelect} />}
+      renderItem={(security) => (
+        <PriceRow security={security} quote={selectQuote(quotes, security.symbol)} onPress={onSelect} />
+      )}
       onViewableItemsChanged={({ viewableItems }) => setVisibleRows(viewableItems.map((item) => item.index ?? 0))}
     />
   );

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@tonkla/domain/symbols';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,19 +14,24 @@ import PriceList from './PriceList';
 const ALL_SECTORS = '';
 
 interface SecurityFinderProps {
+  autoFocus?: boolean;
   onSelect(symbol: string): void;
 }
 
-export default function SecurityFinder({ onSelect }: SecurityFinderProps) {
+export default function SecurityFinder({ autoFocus, onSelect }: SecurityFinderProps) {
   const { t } = useTranslation();
   const { text, setText, query } = useSearchText();
   const [sectorId, setSectorId] = useState(ALL_SECTORS);
   const sectors = useSectors().data ?? [];
   const securities = useSecuritySearch(query, sectorId);
 
-  function clearFilters(): void {
+  const matchingSector = query
+    ? sectors.find(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(query)))
+    : undefined;
+
+  function widenSearch(): void {
     setText('');
-    setSectorId(ALL_SECTORS);
+    setSectorId(matchingSector?.id ?? ALL_SECTORS);
   }
 
   const empty =
@@ -33,8 +39,8 @@ export default function SecurityFinder({ onSelect }: SecurityFinderProps) {
       <EmptyState
         icon="search"
         message={t('market.noMatches')}
-        actionLabel={t('common.showAll')}
-        onAction={clearFilters}
+        actionLabel={matchingSector ? t('market.showSector', { name: matchingSector.name }) : t('common.showAll')}
+        onAction={widenSearch}
       />
     ) : (
       <EmptyState icon="market" message={t('market.noPrices')} />
@@ -43,7 +49,7 @@ export default function SecurityFinder({ onSelect }: SecurityFinderProps) {
   return (
     <>
       <Toolbar>
-        <SearchField label={t('market.search')} value={text} onChangeText={setText} />
+        <SearchField label={t('market.search')} value={text} onChangeText={setText} autoFocus={autoFocus} />
         <SelectField
           label={t('market.sector')}
           isLabelHidden

@@ -1,5 +1,4 @@
 import type { Quote, Security } from '@tonkla/domain/schemas/market';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/ui/Button';
@@ -7,7 +6,7 @@ import Column from '@/components/ui/Column';
 import Grid from '@/components/ui/Grid';
 import type { Resource } from '@/hooks/useResource';
 import { useMemberGuard } from '@/hooks/useSession';
-import { openOrderTicket } from '@/utils/navigation';
+import { openOrderTicket, openPriceAlertForm } from '@/utils/navigation';
 
 import ChartCard from './ChartCard';
 import CompanyNews from './CompanyNews';
@@ -24,7 +23,6 @@ export default function SecurityDetail({ security, quote }: SecurityDetailProps)
   const { t } = useTranslation();
   const guardMember = useMemberGuard();
   const { symbol } = security;
-  const openAlertForm = (): void => router.push({ pathname: '/security/[symbol]/alert', params: { symbol } });
 
   return (
     <>
@@ -39,7 +37,12 @@ export default function SecurityDetail({ security, quote }: SecurityDetailProps)
               variant="secondary"
               icon="bell"
               label={t('priceAlerts.open')}
-              onPress={() => guardMember(openAlertForm)}
+              onPress={() =>
+                guardMember(() => openPriceAlertForm(symbol), {
+                  title: t('priceAlerts.newTitle', { symbol }),
+                  onPress: () => openPriceAlertForm(symbol),
+                })
+              }
             />
             <Button
               isCompact

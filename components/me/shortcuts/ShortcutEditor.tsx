@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { MAX_SHORTCUT_COUNT } from '@tonkla/domain/schemas/shortcuts';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
@@ -7,15 +8,16 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import Caption from '@/components/ui/Caption';
 import GroupHeading from '@/components/ui/GroupHeading';
-import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
+import Touchable from '@/components/ui/Touchable';
 import { SERVICES, SERVICE_KEYS, type ServiceKey } from '@/constants/services';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSaveShortcuts } from '@/hooks/useShortcuts';
 import { useServices } from '@/services/context';
 import { ignoreError } from '@/utils/ignoreError';
 import { makeStyles } from '@/utils/makeStyles';
+import { useTheme } from '@/utils/themeContext';
 
 import PinnedShortcutRow from './PinnedShortcutRow';
 
@@ -26,6 +28,7 @@ interface ShortcutEditorProps {
 export default function ShortcutEditor({ pinnedKeys }: ShortcutEditorProps) {
   const { t } = useTranslation();
   const { showToast } = useServices();
+  const { colors, size } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const saveKeys = useSaveShortcuts();
@@ -43,14 +46,19 @@ export default function ShortcutEditor({ pinnedKeys }: ShortcutEditorProps) {
 
   function renderAvailableService(serviceKey: ServiceKey): ReactElement {
     const name = t(`services.${serviceKey}.name`);
-    const addButton = (
-      <IconButton
-        icon="plus"
-        label={t('shortcuts.add', { name })}
+    return (
+      <Touchable
+        key={serviceKey}
+        aria-label={t('shortcuts.add', { name })}
         onPress={() => changeShortcuts([...pinnedKeys, serviceKey])}
-      />
+      >
+        <ListRow
+          icon={SERVICES[serviceKey].icon}
+          title={name}
+          trailing={<Feather name="plus" size={size.icon} color={colors.accentText} aria-hidden />}
+        />
+      </Touchable>
     );
-    return <ListRow key={serviceKey} icon={SERVICES[serviceKey].icon} title={name} trailing={addButton} />;
   }
 
   return (

@@ -15,13 +15,14 @@ interface CancelButtonProps {
   registration: Registration;
 }
 
-/** Stays enabled after the deadline, because only the server's clock counts. */
+/** Only the server's clock counts, so after the deadline a tap still asks the server, which says why it refuses. */
 export default function CancelButton({ registration: { id, state, event } }: CancelButtonProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useNow();
   const cancel = useCancelRegistration();
   const label = t(state === 'waitlisted' ? 'events.leaveWaitlist' : 'events.cancel');
+  const isInTime = canCancel(state, event, now);
   const deadline = formatDateTime(getCancellationDeadline(event), language);
 
   return (
@@ -34,12 +35,17 @@ export default function CancelButton({ registration: { id, state, event } }: Can
         onConfirm={() => cancel.run(id)}
       >
         {(askForConfirmation) => (
-          <OnlineButton variant="danger" label={label} isBusy={cancel.isPending} onPress={askForConfirmation} />
+          <OnlineButton
+            variant="danger"
+            label={label}
+            isBusy={cancel.isPending}
+            onPress={isInTime ? askForConfirmation : () => cancel.run(id)}
+          />
         )}
       </Confirmation>
       {state === 'registered' && (
         <Caption align="center">
-          {t(canCancel(state, event, now) ? 'events.cancelUntil' : 'events.cancelEnded', { time: deadline })}
+          {t(isInTime ? 'events.cancelUntil' : 'events.cancelEnded', { time: deadline })}
         </Caption>
       )}
     </Column>

@@ -6,6 +6,7 @@ import ConfirmDialog from '@/components/ui/ConfirmDialog';
 import OnlineButton from '@/components/ui/OnlineButton';
 import { useRegister } from '@/hooks/useEvents';
 import { useMemberGuard } from '@/hooks/useSession';
+import { openEvent } from '@/utils/navigation';
 
 interface RegisterButtonProps {
   event: ExchangeEvent;
@@ -31,7 +32,12 @@ export default function RegisterButton({ event, isCompact }: RegisterButtonProps
         isCompact={isCompact}
         label={t('events.register')}
         isBusy={register.isPending}
-        onPress={() => guardMember(requestSeat)}
+        onPress={() =>
+          guardMember(requestSeat, {
+            title: t('events.finishRegistering', { title: event.title }),
+            onPress: () => openEvent(event.id),
+          })
+        }
       />
       <ConfirmDialog
         isOpen={isOfferOpen}

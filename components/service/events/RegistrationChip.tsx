@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '@/components/ui/Chip';
 import type { Tone } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
 
 const STATE_TONES: Record<RegistrationState, Tone> = {
   registered: 'up',
@@ -15,7 +16,10 @@ interface RegistrationChipProps {
   registration: Registration;
 }
 
-export default function RegistrationChip({ registration: { state, waitlistPosition } }: RegistrationChipProps) {
+export default function RegistrationChip({ registration: { state, waitlistPosition, event } }: RegistrationChipProps) {
   const { t } = useTranslation();
+  const hasEnded = useNow() >= new Date(event.endsAt);
+
+  if (hasEnded && (state === 'registered' || state === 'waitlisted')) return <Chip label={t('events.ended')} />;
   return <Chip tone={STATE_TONES[state]} label={t(`events.states.${state}`, { position: waitlistPosition })} />;
 }

@@ -24,9 +24,9 @@ export default function PaymentsSegment() {
           title={symbol}
           value={maskAmount(formatBaht(net))}
           lines={[
-            { label: `${t(`holder.paymentTypes.${type}`)} · ${formatDate(payDate, language)}`, value: t('holder.net') },
-            { label: t('holder.gross'), value: maskAmount(formatBaht(gross)) },
-            { label: t('tax.withheld'), value: maskAmount(formatBaht(taxWithheld)) },
+            { label: formatDate(payDate, language), value: t('holder.net') },
+            { label: t(`holder.paymentTypes.${type}`), value: maskAmount(formatBaht(gross)) },
+            { label: t('tax.withheld'), value: maskAmount(formatBaht(-taxWithheld)) },
           ]}
         />
       )}

@@ -28,10 +28,9 @@ export default function IncomeRow({ entry }: IncomeRowProps) {
   const { symbol, type, status, date, payDate, lastDayToBuy, basis } = entry;
   const appearance = APPEARANCES[status];
 
-  const payment = `${t(`holder.paymentTypes.${type}`)} · ${payDate ? formatDate(payDate, language) : t('income.datePending')}`;
   const grossLabel = basis
     ? `${maskAmount(formatExact(basis.units))} × ${formatExact(basis.amountPerShare, 2)}`
-    : t('holder.gross');
+    : t(`holder.paymentTypes.${type}`);
 
   function openEntry(): void {
     if (status === 'overdue') openReissueRequest(`${symbol} ${formatDate(date, language)}`);
@@ -44,10 +43,15 @@ export default function IncomeRow({ entry }: IncomeRowProps) {
       title={symbol}
       value={maskAmount(formatBaht(entry.net))}
       lines={[
-        { label: payment, value: t(`income.statuses.${status}`), tone: appearance.tone },
+        {
+          label: payDate ? formatDate(payDate, language) : t('income.datePending'),
+          value: t(`income.statuses.${status}`),
+          tone: appearance.tone,
+        },
         { label: grossLabel, value: maskAmount(formatBaht(entry.gross)) },
-        { label: t('tax.withheld'), value: maskAmount(formatBaht(entry.taxWithheld)) },
-        lastDayToBuy !== null && { label: t('calendar.lastDayToBuy'), value: formatDate(lastDayToBuy, language) },
+        { label: t('tax.withheld'), value: maskAmount(formatBaht(-entry.taxWithheld)) },
+        status !== 'paid' &&
+          lastDayToBuy !== null && { label: t('calendar.lastDayToBuy'), value: formatDate(lastDayToBuy, language) },
       ]}
       // An entry without a last day to buy may be of a bond or fund that has no screen.
       onPress={lastDayToBuy === null ? undefined : openEntry}

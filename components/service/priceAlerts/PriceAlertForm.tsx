@@ -26,14 +26,15 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
   const { push } = useServices().platform;
   const navigation = useNavigation();
   const creation = useCreatePriceAlert();
-  const [direction, setDirection] = useState<AlertDirection>('above');
+  const [chosenDirection, setChosenDirection] = useState<AlertDirection>();
   const [priceText, setPriceText] = useState('');
   const price = parseFieldNumber(priceText);
+  const direction = chosenDirection ?? (quote && price?.lt(quote.last) ? 'below' : 'above');
   const hasExcessDecimals = price !== null && !price.round(MAX_DECIMAL_COUNT).eq(price);
   const isAlreadyReached = price !== null && quote !== null && isTargetReached(direction, price, quote.last);
 
   function showAlerts(): void {
-    if (navigation.isFocused()) router.replace('/price-alerts');
+    if (navigation.isFocused()) router.dismissTo('/price-alerts');
   }
 
   function createAlert(): void {
@@ -48,7 +49,7 @@ export default function PriceAlertForm({ symbol, quote }: PriceAlertFormProps) {
         values={ALERT_DIRECTIONS}
         selected={direction}
         getLabel={(value) => t(`priceAlerts.directions.${value}`)}
-        onSelect={setDirection}
+        onSelect={setChosenDirection}
       />
       <NumberField
         label={t('priceAlerts.target')}

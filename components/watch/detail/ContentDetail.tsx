@@ -1,5 +1,5 @@
 import { findCurrentLesson, getStreamState } from '@tonkla/domain/content';
-import type { Content } from '@tonkla/domain/schemas/content';
+import type { ContentSummary } from '@tonkla/domain/schemas/content';
 import { useTranslation } from 'react-i18next';
 
 import RelatedSecurities from '@/components/market/RelatedSecurities';
@@ -9,7 +9,10 @@ import Chip from '@/components/ui/Chip';
 import Column from '@/components/ui/Column';
 import Grid from '@/components/ui/Grid';
 import GroupHeading from '@/components/ui/GroupHeading';
+import ListSkeleton from '@/components/ui/ListSkeleton';
 import Markdown from '@/components/ui/Markdown';
+import Notice from '@/components/ui/Notice';
+import QueryView from '@/components/ui/QueryView';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { CONTENT_ICONS } from '@/components/watch/contentIcons';
@@ -17,7 +20,7 @@ import { describeSchedule } from '@/components/watch/describeSchedule';
 import LearningProgress from '@/components/watch/LearningProgress';
 import ThumbnailBadge from '@/components/watch/ThumbnailBadge';
 import TopicPill from '@/components/watch/TopicPill';
-import { useTopics } from '@/hooks/useContent';
+import { useContent, useTopics } from '@/hooks/useContent';
 import { useContentFollow, useProgress } from '@/hooks/useLearning';
 import { useNow } from '@/hooks/useNow';
 import { useMemberGuard } from '@/hooks/useSession';
@@ -25,9 +28,11 @@ import { useLanguage } from '@/hooks/useSettings';
 
 import ContentMedia from './ContentMedia';
 import LessonList from './LessonList';
+import NextContent from './NextContent';
+import Poster from './Poster';
 
 interface ContentDetailProps {
-  content: Content;
+  content: ContentSummary;
 }
 
 export default function ContentDetail({ content }: ContentDetailProps) {
@@ -39,21 +44,30 @@ export default function ContentDetail({ content }: ContentDetailProps) {
   const topics = useTopics().data?.filter((topic) => content.topics.includes(topic.id)) ?? [];
   const progressState = useProgress(content.id);
   const { progress, updateProgress } = progressState;
-  const lesson = findCurrentLesson(content, progress);
+  const details = useContent(content.id);
+  const lesson = details.data && findCurrentLesson(details.data, progress);
+  const streamState = getStreamState(content, now);
   const toggleDone = (): void => updateProgress((latest) => ({ ...latest, done: !latest.done }));
 
   return (
     <>
       <Column gap="md">
-        <ContentMedia content={content} lesson={lesson} progressState={progressState} />
+        {details.data ? (
+          <ContentMedia content={details.data} lesson={lesson} progressState={progressState} />
+        ) : (
+          <Poster content={content} />
+        )}
         <Row isWrapping>
-          {getStreamState(content, now) === 'live' && <ThumbnailBadge isLive label={t('watch.liveBadge')} />}
+          {streamState === 'live' && <ThumbnailBadge isLive label={t('watch.liveBadge')} />}
           <Chip tone="accent" icon={CONTENT_ICONS[content.type]} label={t(`watch.types.${content.type}`)} />
-          <Caption>{describeSchedule(content, now, language, t)}</Caption>
+          {streamState !== 'upcoming' && <Caption>{describeSchedule(content, now, language, t)}</Caption>}
         </Row>
         <Text role="heading" aria-level={2} variant="headline">
           {content.title}
         </Text>
+        {streamState === 'upcoming' && (
+          <Notice icon="clock" title={t('watch.notStarted')} detail={describeSchedule(content, now, language, t)} />
+        )}
         {lesson && <LearningProgress content={content} progress={progress} />}
         <Grid isSizedByContent>
           <Button
@@ -63,25 +77,34 @@ export default function ContentDetail({ content }: ContentDetailProps) {
             label={t(isFollowed ? 'watch.unfollow' : 'watch.follow')}
             onPress={toggleFollow}
           />
-          <Button
-            isCompact
-            variant="secondary"
-            icon={progress.done ? 'check-circle' : 'circle'}
-            label={t(progress.done ? 'watch.done' : 'watch.markDone')}
-            onPress={() => guardMember(toggleDone)}
-          />
+          {streamState !== 'upcoming' && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon={progress.done ? 'check-circle' : 'circle'}
+              label={t(progress.done ? 'watch.done' : 'watch.markDone')}
+              onPress={() => guardMember(toggleDone)}
+            />
+          )}
         </Grid>
       </Column>
-      {lesson && (
-        <LessonList
-          lessons={content.lessons}
-          currentLessonId={lesson.id}
-          completedLessonIds={progress.completedLessonIds}
-          onSelect={(lessonId) => updateProgress((latest) => ({ ...latest, lessonId, positionSec: 0 }))}
-        />
-      )}
-      {content.body !== '' && <Markdown>{content.body}</Markdown>}
+      <QueryView query={details} skeleton={<ListSkeleton rowCount={2} />}>
+        {({ body, lessons }) => (
+          <>
+            {body !== '' && <Markdown>{body}</Markdown>}
+            {lesson && (
+              <LessonList
+                lessons={lessons}
+                currentLessonId={lesson.id}
+                completedLessonIds={progress.completedLessonIds}
+                onSelect={(lessonId) => updateProgress((latest) => ({ ...latest, lessonId, positionSec: 0 }))}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
       {content.symbol !== null && <RelatedSecurities symbols={[content.symbol]} />}
+      <NextContent content={content} />
       {topics.length > 0 && (
         <Column gap="xs">
           <GroupHeading title={t('watch.followTopics')} />

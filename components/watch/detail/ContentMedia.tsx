@@ -5,15 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import Column from '@/components/ui/Column';
 import Notice from '@/components/ui/Notice';
-import { CONTENT_ICONS } from '@/components/watch/contentIcons';
-import { describeSchedule } from '@/components/watch/describeSchedule';
-import Thumbnail from '@/components/watch/Thumbnail';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ProgressState } from '@/hooks/useLearning';
 import { useNow } from '@/hooks/useNow';
-import { useLanguage } from '@/hooks/useSettings';
-import { makeStyles } from '@/utils/makeStyles';
 
+import Poster from './Poster';
 import VideoPlayer from './VideoPlayer';
 
 interface ContentMediaProps {
@@ -26,15 +22,13 @@ interface ContentMediaProps {
 /** The player, or the picture with the reason why nothing plays. */
 export default function ContentMedia({ content, lesson, progressState }: ContentMediaProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const language = useLanguage();
   const now = useNow();
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const { progress, isLoading, updateProgress } = progressState;
   const url = lesson?.mediaUrl ?? content.mediaUrl;
   const streamState = getStreamState(content, now);
-  const poster = <Thumbnail url={content.thumbnailUrl} icon={CONTENT_ICONS[content.type]} style={styles.poster} />;
+  const poster = <Poster content={content} />;
 
   // Being offline keeps a player from starting. One that has started plays on from its buffer.
   const playerKey = `${lesson?.id}:${attemptCount}`;
@@ -42,16 +36,12 @@ export default function ContentMedia({ content, lesson, progressState }: Content
   const hasStarted = startedPlayerKey === playerKey;
   if (isOnline && streamState !== 'upcoming' && !hasStarted) setStartedPlayerKey(playerKey);
 
-  if (content.type === 'article' || !url) return content.thumbnailUrl !== null && poster;
-  if (streamState === 'upcoming' || !hasStarted) {
+  if (content.type === 'article' || !url || streamState === 'upcoming') return poster;
+  if (!hasStarted) {
     return (
       <Column gap="md">
         {poster}
-        {streamState === 'upcoming' ? (
-          <Notice icon="clock" title={t('watch.notStarted')} detail={describeSchedule(content, now, language, t)} />
-        ) : (
-          <Notice tone="warning" icon="offline" title={t('watch.needsConnection')} />
-        )}
+        <Notice tone="warning" icon="offline" title={t('watch.needsConnection')} />
       </Column>
     );
   }
@@ -82,7 +72,3 @@ export default function ContentMedia({ content, lesson, progressState }: Content
     />
   );
 }
-
-const useStyles = makeStyles(({ radius }) => ({
-  poster: { borderRadius: radius.card },
-}));

@@ -66,3 +66,16 @@ export const grantConsent = (member) => member.callApi('PUT', '/me/wealth-consen
 export const followSymbol = (member, symbol) => member.callApi('POST', '/me/watchlist', { symbol });
 export const getFollowedSymbols = async (member) =>
   (await member.callApi('GET', '/me/watchlist')).map((item) => item.symbol);
+
+export function seedDividend(backend, { memberId }, overrides) {
+  const payment = {
+    memberId,
+    symbol: 'AAA',
+    type: 'dividend',
+    payDate: '2026-04-20',
+    gross: 100_000,
+    taxWithheld: 10_000,
+    corporateTaxRate: 20,
+  };
+  return backend.putRecords('payments', [{ ...payment, ...overrides }]);
+}

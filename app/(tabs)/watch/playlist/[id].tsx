@@ -18,7 +18,7 @@ export default function PlaylistScreen() {
         layout="cards"
         query={mapResource(playlist, ({ items }) => items)}
         getKey={(content) => content.id}
-        renderItem={(content) => <ContentCard content={content} />}
+        renderItem={(content) => <ContentCard content={content} playlistId={playlist.data?.id} />}
         skeleton={<ListSkeleton heroHeight={196} rowCount={1} />}
         empty={<EmptyState icon="playlist" message={t('watch.empty')} />}
       />

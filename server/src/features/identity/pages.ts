@@ -22,6 +22,8 @@ export interface IdentityPage {
   /** Travels through the forms as hidden fields, which is why the pages need no cookie. */
   authorization?: AuthorizationRequest;
   email?: string;
+  /** A refused code, kept so that one wrong digit can be corrected. */
+  code?: string;
   error?: ApiError;
 }
 

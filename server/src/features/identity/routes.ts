@@ -97,7 +97,7 @@ async function registerIdentityRoutes(app: RouteScope, context: ServerContext): 
       await signInCodes.verifyCode(email, code);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      return sendIdentityPage(reply, { ...page, template: 'codeForm', email, error });
+      return sendIdentityPage(reply, { ...page, template: 'codeForm', email, code, error });
     }
 
     const userId = await findOrCreateUser(context, email, page.language);

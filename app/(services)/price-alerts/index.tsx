@@ -1,13 +1,18 @@
 import { MAX_PRICE_ALERT_COUNT } from '@tonkla/domain/schemas/priceAlerts';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import PriceAlertRow from '@/components/service/priceAlerts/PriceAlertRow';
+import Button from '@/components/ui/Button';
 import Caption from '@/components/ui/Caption';
 import EmptyState from '@/components/ui/EmptyState';
 import LongList from '@/components/ui/LongList';
 import Screen from '@/components/ui/Screen';
 import { usePriceAlerts } from '@/hooks/usePriceAlerts';
-import { openMarketSegment } from '@/utils/navigation';
+
+function openSearch(): void {
+  router.push('/price-alerts/search');
+}
 
 export default function PriceAlertsScreen() {
   const { t } = useTranslation();
@@ -21,15 +26,18 @@ export default function PriceAlertsScreen() {
         renderItem={(alert) => <PriceAlertRow alert={alert} />}
         header={
           Boolean(alerts.data?.length) && (
-            <Caption>{t('priceAlerts.count', { waitingCount, limit: MAX_PRICE_ALERT_COUNT })}</Caption>
+            <>
+              <Button icon="plus" label={t('priceAlerts.add')} onPress={openSearch} />
+              <Caption>{t('priceAlerts.count', { waitingCount, limit: MAX_PRICE_ALERT_COUNT })}</Caption>
+            </>
           )
         }
         empty={
           <EmptyState
             icon="target"
             message={t('priceAlerts.empty')}
-            actionLabel={t('me.browsePrices')}
-            onAction={() => openMarketSegment('prices')}
+            actionLabel={t('priceAlerts.add')}
+            onAction={openSearch}
           />
         }
       />
