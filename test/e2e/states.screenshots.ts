@@ -1,4 +1,4 @@
-// Pictures of what the samples do not show: extreme data, large text and overlays.
+// Pictures of what the samples do not show: extreme data, large text, waiting, failures and overlays.
 import { disconnectApi, expectText, fillField, tapButton } from './support/app';
 import { sampleTest, test } from './support/fixtures';
 import {
@@ -24,7 +24,7 @@ test.describe(() => {
 
   test('extreme-data', async ({ page, backend, member }) => {
     const position = { memberId: member.memberId, symbol: SYMBOL, source: 'Thailand Securities Depository' };
-    const asOf = getInstantFromNow(-1);
+    const asOf = getInstantFromNow(-24 * 60);
     await seedMarket(backend);
     await seedEvent(backend, { title: LONG_NAME, location: LONG_NAME, capacity: 1_000_000 });
     await backend.putRecords('securities', [
@@ -45,6 +45,22 @@ test.describe(() => {
         taxWithheld: 987_654_321.05,
       },
     ]);
+    await backend.putRecords('actions', [
+      {
+        symbol: SYMBOL,
+        type: 'XD',
+        exDate: getDateFromToday(-50),
+        paymentDate: getDateFromToday(-30),
+        amountPerShare: 12.34567,
+      },
+      { symbol: SYMBOL, type: 'XD', exDate: getDateFromToday(-9), paymentDate: getDateFromToday(0), amountPerShare: 1 },
+      { symbol: SYMBOL, type: 'XD', exDate: getDateFromToday(1), amountPerShare: 0.0000123 },
+      { symbol: SYMBOL, type: 'XR', exDate: getDateFromToday(1), ratio: '3.14159 : 1', amountPerShare: 9876.5 },
+      { symbol: SYMBOL, type: 'other', exDate: getDateFromToday(2), splitFactor: 0.1 },
+    ]);
+    await backend.putRecords('holder-registrations', [
+      { ...position, units: 9_876_543_210, holderNumber: '4000218730' },
+    ]);
     await backend.putRecords('news', [
       { id: 'long', title: LONG_NAME.repeat(2), body: 'x'.repeat(300), symbols: [SYMBOL], publishedAt: asOf },
     ]);
@@ -54,6 +70,7 @@ test.describe(() => {
     const paths = {
       ...SCREEN_PATHS,
       security: `/security/${SYMBOL}`,
+      holding: `/wealth/holding?source=${position.source}&id=${position.source}:${SYMBOL}`,
       'demo-order': `/demo/order/${SYMBOL}`,
       'news-detail': '/news/long',
       event: '/event/seminar',
@@ -65,6 +82,9 @@ test.describe(() => {
       'top-ten',
       'security',
       'wealth',
+      'holding',
+      'holder',
+      'calendar',
       'payments',
       'income',
       'dividend-tax',
@@ -94,6 +114,21 @@ sampleTest('large-text', async ({ page, backend }) => {
     await captureScreen(page, `large-text/${name}`);
   }
 });
+
+for (const [variantName, handleRoute] of [
+  ['loading', () => undefined],
+  ['failing', (route) => route.abort()],
+]) {
+  test(variantName, async ({ page, backend }) => {
+    await backend.storeSession(page, await backend.createMember());
+    await page.route(`${backend.apiUrl}/**`, handleRoute);
+    for (const [name, path] of Object.entries(SCREEN_PATHS)) {
+      await page.goto(path);
+      await page.getByRole('heading').first().waitFor();
+      await captureScreen(page, `${variantName}/${name}`);
+    }
+  });
+}
 
 test('overlays', async ({ page, backend, member }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
