@@ -86,6 +86,10 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]', message: 'Take colours from the theme.' },
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native allows text only in <Text>.',
+        },
       ],
     },
   },

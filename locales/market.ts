@@ -135,7 +135,7 @@ export const marketMessages = {
     exDate: { en: 'Ex-date', th: 'วันที่ขึ้นเครื่องหมาย' },
     payDate: { en: 'Pay date', th: 'วันที่จ่าย' },
     lastDayToBuy: { en: 'Last day to buy', th: 'วันสุดท้ายที่ซื้อได้' },
-    today: { en: 'Today', th: 'วันนี้' },
+    today: { en: 'Today, {{date}}', th: 'วันนี้ {{date}}' },
     ratio: { en: 'Ratio (held : new)', th: 'อัตราส่วน (เดิม : ใหม่)' },
     splitRatio: { en: '{{newCount}} new for {{oldCount}} held', th: '{{oldCount}} หุ้นเดิม เป็น {{newCount}} หุ้นใหม่' },
     subscriptionPrice: { en: 'Offer price', th: 'ราคาจองซื้อ' },

@@ -55,7 +55,6 @@ function PriceRow({ security, quote, rank, subtitle, onPress }: PriceRowProps) {
           <Skeleton width={88} height={32} />
         ) : (
           <>
-            {' '}
             <Row>
               {quote && rank === undefined && <Caption>{formatTimeOrDate(quote.asOf, new Date(), language)}</Caption>}
               <Text variant="heading">{formatAmount(quote?.last)}</Text>

@@ -21,7 +21,6 @@ export default function SwitchRow({ value, onChange, isDisabled, ...rowProps }: 
   // The whole row is the touch target, and the switch alone is what a screen reader reaches.
   return (
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={isDisabled ? undefined : () => onChange(!value)}>
-      {' '}
       <ListRow
         {...rowProps}
         trailing={

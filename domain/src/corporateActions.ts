@@ -1,11 +1,12 @@
 import type Big from 'big.js';
 
-import { addCalendarDays, getBangkokDate } from './bangkokTime';
+import { addCalendarDays, type CalendarDate, getBangkokDate } from './bangkokTime';
 import { calculateDividendYield } from './calculators';
 import { sumDecimals } from './decimal';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { Quote } from './schemas/market';
 import { adjustPriceForSplits } from './splits';
+import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
 
 export const ACTION_MARKS = ['XD', 'XR', 'XM', 'XW', 'XN', 'split', 'other'] as const;
 export type ActionMark = (typeof ACTION_MARKS)[number];
@@ -26,6 +27,11 @@ export function isSplit(action: CorporateAction): action is CorporateAction & { 
 /** Returns the most specific name of `action`. */
 export function getActionMark(action: CorporateAction): ActionMark {
   return action.splitFactor === null ? (action.mark ?? action.type) : 'split';
+}
+
+/** Returns null for a split, which gives a buyer no right. */
+export function findLastDayToBuy(action: CorporateAction, calendar: TradingCalendar): CalendarDate | null {
+  return isSplit(action) ? null : findPreviousTradingDay(calendar, action.exDate);
 }
 
 /** Returns the yield of the dividends that went ex in the 12 months up to `quote`, or null if there were none. */

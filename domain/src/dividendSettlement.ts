@@ -1,13 +1,30 @@
+import type Big from 'big.js';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalendarDate } from './bangkokTime';
 import type { CashDividend } from './corporateActions';
+import { sumDecimals } from './decimal';
+import { groupBy } from './groupBy';
+import type { BenefitPayment } from './schemas/holder';
 
 /** The longest expected gap from an ex-date to a payment whose date was not announced. */
 export const PAYMENT_WINDOW_DAYS = 60;
 
 /** A payment this close to an announced payment date belongs to that dividend. */
 const PAYMENT_TOLERANCE_DAYS = 7;
+
+/** Allows for each source's rounding. */
+const AMOUNT_TOLERANCE_BAHT = 1;
+
+export interface OwedDividend {
+  dividend: CashDividend;
+  gross: Big;
+}
+
+interface Settlement<Owed> {
+  dividendsByPayDate: Map<CalendarDate, CashDividend>;
+  unpaid: Owed[];
+}
 
 export function getExpectedDate(dividend: CashDividend): CalendarDate {
   return dividend.paymentDate ?? dividend.exDate;
@@ -35,38 +52,48 @@ function findDueDividend(dividends: CashDividend[], payDate: CalendarDate): Cash
   return findNearestDividend(announcedDividends, payDate) ?? findNearestDividend(undatedDividends, payDate);
 }
 
-/** Dividends with the same dates, such as a regular and a special one, are paid as one sum. */
-function excludeSettled(dividends: CashDividend[], settled: CashDividend): CashDividend[] {
-  return dividends.filter(
-    ({ exDate, paymentDate }) => exDate !== settled.exDate || paymentDate !== settled.paymentDate,
-  );
+/** Dividends that are due together, such as a regular and a special one, are paid as one sum. */
+function getSettlementKey({ paymentDate, exDate }: CashDividend): string {
+  return paymentDate ?? `after ${exDate}`;
 }
 
-/**
- * Matches one symbol's `payDates` to its `dividends`. A payment that fits none is a reissue or an early payment, and
- * settles one of the `owedDividends`.
- */
-export function matchPayments(
-  payDates: readonly CalendarDate[],
-  dividends: CashDividend[],
-  owedDividends: CashDividend[],
-): { dividendsByPayDate: Map<CalendarDate, CashDividend>; unpaidDividends: CashDividend[] } {
-  const dividendsByPayDate = new Map<CalendarDate, CashDividend>();
-  let unpaidDividends = owedDividends;
+function haveEqualGross(owed: OwedDividend[], payments: BenefitPayment[]): boolean {
+  const owedGross = sumDecimals(owed.map(({ gross }) => gross));
+  return owedGross
+    .minus(sumDecimals(payments.map(({ gross }) => gross)))
+    .abs()
+    .lt(AMOUNT_TOLERANCE_BAHT);
+}
 
-  function settleDividends(findDividend: (payDate: CalendarDate) => CashDividend | undefined): void {
-    for (const payDate of payDates) {
-      const dividend = !dividendsByPayDate.has(payDate) && findDividend(payDate);
-      if (!dividend) continue;
-      dividendsByPayDate.set(payDate, dividend);
-      unpaidDividends = excludeSettled(unpaidDividends, dividend);
-    }
+/** Matches one symbol's dividend `payments` to its `dividends`, and finds which of the `owed` ones are unpaid. */
+export function matchPayments<Owed extends OwedDividend>(
+  payments: readonly BenefitPayment[],
+  dividends: CashDividend[],
+  owed: Owed[],
+): Settlement<Owed> {
+  const paymentsByDate = groupBy(payments, (payment) => payment.payDate);
+  const unpaidByKey = groupBy(owed, ({ dividend }) => getSettlementKey(dividend));
+  const dividendsByPayDate = new Map<CalendarDate, CashDividend>();
+
+  function settleDividend(payDate: CalendarDate, dividend: CashDividend | undefined): void {
+    if (!dividend) return;
+    dividendsByPayDate.set(payDate, dividend);
+    unpaidByKey.delete(getSettlementKey(dividend));
   }
 
-  settleDividends((payDate) => findDueDividend(dividends, payDate));
-  settleDividends((payDate) => {
-    const lateDividends = unpaidDividends.filter((dividend) => countDaysLate(dividend, payDate) > 0);
-    return findNearestDividend(lateDividends, payDate) ?? findNearestDividend(unpaidDividends, payDate);
-  });
-  return { dividendsByPayDate, unpaidDividends };
+  for (const payDate of paymentsByDate.keys()) settleDividend(payDate, findDueDividend(dividends, payDate));
+
+  // Any other payment is a reissue or an early one, which only its amount identifies.
+  for (const [payDate, datePayments] of paymentsByDate) {
+    if (dividendsByPayDate.has(payDate)) continue;
+    const candidates = [...unpaidByKey.values()].filter((group) => haveEqualGross(group, datePayments)).flat();
+    settleDividend(
+      payDate,
+      findNearestDividend(
+        candidates.map(({ dividend }) => dividend),
+        payDate,
+      ),
+    );
+  }
+  return { dividendsByPayDate, unpaid: [...unpaidByKey.values()].flat() };
 }

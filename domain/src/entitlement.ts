@@ -12,10 +12,9 @@ import { getCumulativeSplitFactor, type Split } from './splits';
 export type UnitChange = Pick<Holding, 'source' | 'symbol' | 'units' | 'asOf'>;
 
 export interface Entitlement {
-  /** What the sources last reported before the ex-date. */
-  reportedUnits: Big;
-  /** What the sources that began to report on or after the ex-date had in their first report. */
-  presumedUnits: Big;
+  units: Big;
+  /** True if no report before the ex-date has the symbol, and `units` are those of a source's later, first report. */
+  isPresumed: boolean;
 }
 
 /** Converts the units of `change` to shares of `date`, which may be before or after its `asOf`. */
@@ -43,9 +42,8 @@ export function createEntitlementCounter(
     const sumUnits = (summedChanges: UnitChange[]): Big =>
       sumDecimals(summedChanges.map((change) => convertUnits(change, splitsBySymbol.get(symbol) ?? [], exDate)));
 
-    return {
-      reportedUnits: sumUnits([...latestChangeBySource.values()]),
-      presumedUnits: sumUnits(symbolChanges.slice(earlierChanges.length).filter(isInFirstReport)),
-    };
+    return earlierChanges.length > 0
+      ? { units: sumUnits([...latestChangeBySource.values()]), isPresumed: false }
+      : { units: sumUnits(symbolChanges.filter(isInFirstReport)), isPresumed: true };
   };
 }

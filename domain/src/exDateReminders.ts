@@ -1,11 +1,11 @@
 import { addCalendarDays, createBangkokInstant, getBangkokDate, type CalendarDate } from './bangkokTime';
-import { getActionMark } from './corporateActions';
+import { findLastDayToBuy, getActionMark } from './corporateActions';
 import { formatDatePattern } from './dateFormat';
 import { groupBy } from './groupBy';
 import type { Language, Translations } from './language';
 import type { ScheduledNotification } from './push';
 import type { CorporateAction } from './schemas/corporateActions';
-import { findPreviousTradingDay, isTradingDay, type TradingCalendar } from './tradingCalendar';
+import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
 
 // The server's job and the phone's local schedule both build their reminders from this module.
 
@@ -20,10 +20,8 @@ const LAST_DELIVERY_TIME = '20:00';
 /** Lets several follows in a row share one notification. */
 const MIN_DELIVERY_DELAY_MS = 60_000;
 
-const DEADLINE_NOTE: Translations = {
-  th: ' · วันนี้เป็นวันสุดท้ายที่ซื้อได้ก่อนขึ้นเครื่องหมาย',
-  en: ' · Today is the last day to buy before the ex-date',
-};
+const EX_DATE_PREFIX: Translations = { th: 'วันที่', en: 'on' };
+const DEADLINE_PREFIX: Translations = { th: 'ซื้อภายใน', en: 'buy by' };
 
 const MARK_NAMES: Record<string, Translations> = {
   split: { th: 'เปลี่ยนพาร์', en: 'split' },
@@ -37,15 +35,12 @@ export function getReminderDates(calendar: TradingCalendar, exDate: CalendarDate
   return lastDayToBuy && lastDayToBuy !== dayBefore ? [lastDayToBuy, dayBefore] : [dayBefore];
 }
 
-export function describeExDate(action: CorporateAction, language: Language): string {
+export function describeExDate(action: CorporateAction, calendar: TradingCalendar, language: Language): string {
   const mark = getActionMark(action);
-  const date = formatDatePattern(action.exDate, 'd MMM', language);
-  return `${action.symbol} ${MARK_NAMES[mark]?.[language] ?? mark} ${language === 'th' ? 'วันที่' : 'on'} ${date}`;
-}
-
-/** Returns what follows the ex-dates in a reminder that is sent on `date`. */
-export function describeDeadline(calendar: TradingCalendar, date: CalendarDate, language: Language): string {
-  return isTradingDay(calendar, date) ? DEADLINE_NOTE[language] : '';
+  const formatDay = (date: CalendarDate): string => formatDatePattern(date, 'd MMM', language);
+  const description = `${action.symbol} ${MARK_NAMES[mark]?.[language] ?? mark} ${EX_DATE_PREFIX[language]} ${formatDay(action.exDate)}`;
+  const lastDayToBuy = findLastDayToBuy(action, calendar);
+  return lastDayToBuy ? `${description} (${DEADLINE_PREFIX[language]} ${formatDay(lastDayToBuy)})` : description;
 }
 
 export function getReminderPath(exDate: CalendarDate): string {
@@ -94,9 +89,7 @@ export function planReminders(
     id: `ex-date:${time}`,
     deliverAt: new Date(time),
     title: EX_DATE_REMINDER_TITLE[language],
-    body:
-      dueReminders.map(({ action }) => describeExDate(action, language)).join(EX_DATE_REMINDER_SEPARATOR) +
-      describeDeadline(calendar, getBangkokDate(time), language),
+    body: dueReminders.map(({ action }) => describeExDate(action, calendar, language)).join(EX_DATE_REMINDER_SEPARATOR),
     path: getReminderPath(dueReminders[0]?.action.exDate ?? getBangkokDate(time)),
   }));
   const plannedTimes = Object.fromEntries(reminders.map(({ key, time }) => [key, time]));

@@ -17,7 +17,7 @@ const createDividend = (exDate, paymentDate, amountPerShare = 0.8) => ({
 
 describe('income entries', () => {
   const MONDAY = '2027-03-01';
-  const createPayment = (payDate) => ({ id: payDate, symbol: 'AAA', type: 'dividend', payDate, net: 720 });
+  const createPayment = (payDate) => ({ id: payDate, symbol: 'AAA', type: 'dividend', payDate, gross: 800, net: 720 });
   const createChange = (date, units, source = 'Depository') => ({
     source,
     symbol: 'AAA',
@@ -90,6 +90,25 @@ describe('income entries', () => {
   test('a share first bought on the ex-date is owed nothing', () => {
     const changes = [{ ...createChange('2027-02-26', 100), symbol: 'BBB' }, createChange(MONDAY, 1000)];
     expect(buildEntries([createDividend(MONDAY, '2027-03-22')], [], changes)).toEqual([]);
+  });
+
+  test('a transfer to a new source after the ex-date does not double the dividend', () => {
+    const changes = [
+      createChange('2027-02-26', 1000),
+      createChange('2027-03-10', 0),
+      createChange('2027-03-10', 1000, 'Broker'),
+    ];
+    expect(buildEntries([createDividend(MONDAY, '2027-03-22')], [], changes)).toMatchObject([{ gross: 800 }]);
+  });
+
+  test('one payment settles two dividends with the same payment date', () => {
+    const dividends = [createDividend(MONDAY, '2027-03-19'), createDividend('2027-03-08', '2027-03-19')];
+    expect(buildEntries(dividends, [createPayment('2027-03-19')])).toMatchObject([{ status: 'paid' }]);
+  });
+
+  test('a payment of another amount on another date settles nothing', () => {
+    const entries = buildEntries([createDividend(MONDAY, '2027-04-20', 3)], [createPayment('2027-03-15')]);
+    expect(entries).toMatchObject([{ status: 'paid' }, { status: 'estimate', gross: 3000 }]);
   });
 
   test('an unpaid dividend on reported units is overdue', () => {

@@ -1,15 +1,15 @@
 import type Big from 'big.js';
 
 import { addCalendarDays, type CalendarDate } from './bangkokTime';
-import { type CashDividend, isCashDividend } from './corporateActions';
+import { type CashDividend, findLastDayToBuy, isCashDividend } from './corporateActions';
 import { roundDecimal, sumDecimals } from './decimal';
-import { getExpectedDate, matchPayments, PAYMENT_WINDOW_DAYS } from './dividendSettlement';
+import { getExpectedDate, matchPayments, type OwedDividend, PAYMENT_WINDOW_DAYS } from './dividendSettlement';
 import { TAX_RULES } from './dividendTax';
 import { createEntitlementCounter, type Entitlement, type UnitChange } from './entitlement';
 import { groupBy } from './groupBy';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { BenefitPayment, IncomeEntry, IncomeStatus } from './schemas/holder';
-import { findPreviousTradingDay, type TradingCalendar } from './tradingCalendar';
+import type { TradingCalendar } from './tradingCalendar';
 
 /** How long an estimate outlasts its payment date, since the back office imports payments afterwards. */
 const IMPORT_GRACE_DAYS = 14;
@@ -26,25 +26,24 @@ interface IncomeSources {
   today: CalendarDate;
 }
 
-interface Claim {
+interface Claim extends OwedDividend {
   status: 'estimate' | 'overdue';
   units: Big;
 }
 
-function getClaim(dividend: CashDividend, entitlement: Entitlement, today: CalendarDate): Claim | undefined {
-  const { reportedUnits, presumedUnits } = entitlement;
+/** Returns what is listed for `dividend` unless it is paid: one claim or none. */
+function listClaims(dividend: CashDividend, { units, isPresumed }: Entitlement, today: CalendarDate): Claim[] {
+  if (units.eq(0)) return [];
+  const claim = { dividend, units, gross: roundDecimal(units.times(dividend.amountPerShare), 2) };
   const isWithinDays = (dayCount: number): boolean => today <= addCalendarDays(getExpectedDate(dividend), dayCount);
 
-  if (isWithinDays(dividend.paymentDate ? IMPORT_GRACE_DAYS : PAYMENT_WINDOW_DAYS)) {
-    return { status: 'estimate', units: reportedUnits.plus(presumedUnits) };
-  }
-  return dividend.paymentDate && isWithinDays(OVERDUE_LISTING_DAYS)
-    ? { status: 'overdue', units: reportedUnits }
-    : undefined;
+  if (isWithinDays(dividend.paymentDate ? IMPORT_GRACE_DAYS : PAYMENT_WINDOW_DAYS))
+    return [{ ...claim, status: 'estimate' }];
+  const isOverdue = dividend.paymentDate && !isPresumed && isWithinDays(OVERDUE_LISTING_DAYS);
+  return isOverdue ? [{ ...claim, status: 'overdue' }] : [];
 }
 
-function createUnpaidEntry(dividend: CashDividend, { status, units }: Claim, calendar: TradingCalendar): IncomeEntry {
-  const gross = roundDecimal(units.times(dividend.amountPerShare), 2);
+function createUnpaidEntry({ dividend, status, units, gross }: Claim, calendar: TradingCalendar): IncomeEntry {
   const taxWithheld = roundDecimal(gross.times(TAX_RULES.dividendWithholdingPercent).div(100), 2);
   return {
     id: `estimate:${dividend.id}`,
@@ -53,7 +52,7 @@ function createUnpaidEntry(dividend: CashDividend, { status, units }: Claim, cal
     status,
     date: getExpectedDate(dividend),
     payDate: dividend.paymentDate,
-    lastDayToBuy: findPreviousTradingDay(calendar, dividend.exDate),
+    lastDayToBuy: findLastDayToBuy(dividend, calendar),
     basis: { units: roundDecimal(units, 4).toNumber(), amountPerShare: dividend.amountPerShare },
     gross: gross.toNumber(),
     taxWithheld: taxWithheld.toNumber(),
@@ -61,13 +60,8 @@ function createUnpaidEntry(dividend: CashDividend, { status, units }: Claim, cal
   };
 }
 
-function createPaidEntry(
-  payment: BenefitPayment,
-  dividend: CashDividend | undefined,
-  calendar: TradingCalendar,
-): IncomeEntry {
+export function createPaidEntry(payment: BenefitPayment, lastDayToBuy: CalendarDate | null = null): IncomeEntry {
   const { id, source, symbol, type, payDate, gross, taxWithheld, net } = payment;
-  const lastDayToBuy = dividend && type === 'dividend' ? findPreviousTradingDay(calendar, dividend.exDate) : null;
   return {
     id: `${source}:${id}`,
     symbol,
@@ -92,22 +86,17 @@ export function buildIncomeEntries({ payments, unitChanges, actions, calendar, t
   function listSymbolEntries(symbol: string): IncomeEntry[] {
     const symbolPayments = paymentsBySymbol.get(symbol) ?? [];
     const dividends = dividendsBySymbol.get(symbol) ?? [];
-    const claims = dividends.flatMap((dividend) => {
-      const claim = getClaim(dividend, countEntitlement(dividend), today);
-      return claim?.units.gt(0) ? [{ dividend, claim }] : [];
-    });
-    const { dividendsByPayDate, unpaidDividends } = matchPayments(
-      symbolPayments.filter((payment) => payment.type === 'dividend').map((payment) => payment.payDate),
+    const { dividendsByPayDate, unpaid } = matchPayments(
+      symbolPayments.filter((payment) => payment.type === 'dividend'),
       dividends,
-      claims.map(({ dividend }) => dividend),
+      dividends.flatMap((dividend) => listClaims(dividend, countEntitlement(dividend), today)),
     );
 
-    return [
-      ...symbolPayments.map((payment) => createPaidEntry(payment, dividendsByPayDate.get(payment.payDate), calendar)),
-      ...claims
-        .filter(({ dividend }) => unpaidDividends.includes(dividend))
-        .map(({ dividend, claim }) => createUnpaidEntry(dividend, claim, calendar)),
-    ];
+    const paidEntries = symbolPayments.map((payment) => {
+      const dividend = payment.type === 'dividend' ? dividendsByPayDate.get(payment.payDate) : undefined;
+      return createPaidEntry(payment, dividend && findLastDayToBuy(dividend, calendar));
+    });
+    return [...paidEntries, ...unpaid.map((claim) => createUnpaidEntry(claim, calendar))];
   }
 
   const symbols = new Set([...paymentsBySymbol.keys(), ...dividendsBySymbol.keys()]);

@@ -51,7 +51,7 @@ function getSessionIntervals(calendar: TradingCalendar, date: CalendarDate): Ses
     .sort((left, right) => left.start.getTime() - right.start.getTime());
 }
 
-export function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
+function isTradingDay(calendar: TradingCalendar, date: CalendarDate): boolean {
   return listSessions(calendar, date).length > 0;
 }
 

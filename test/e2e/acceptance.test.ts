@@ -125,6 +125,7 @@ test('7. Late cancellation', async ({ page, backend, member }) => {
   await page.goto('/me');
   await tapButton(page, /First steps/);
   await tapButton(page, 'Cancel registration');
+  await confirmDialog(page, 'Cancel registration');
 
   await expectText(page, /It is too late to cancel/);
   await expectText(page, 'Registered');

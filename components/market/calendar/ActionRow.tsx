@@ -1,10 +1,9 @@
 import { getBangkokDate } from '@tonkla/domain/bangkokTime';
-import { getActionMark } from '@tonkla/domain/corporateActions';
-import { formatDate } from '@tonkla/domain/dateFormat';
+import { findLastDayToBuy, getActionMark } from '@tonkla/domain/corporateActions';
+import { formatDate, formatDatePattern } from '@tonkla/domain/dateFormat';
 import { roundDecimal } from '@tonkla/domain/decimal';
 import { formatExact } from '@tonkla/domain/numberFormat';
 import type { CorporateAction } from '@tonkla/domain/schemas/corporateActions';
-import { findPreviousTradingDay } from '@tonkla/domain/tradingCalendar';
 import { useTranslation } from 'react-i18next';
 
 import FigureRow from '@/components/ui/FigureRow';
@@ -31,7 +30,7 @@ export default function ActionRow({ action, isLinked = false }: ActionRowProps) 
   const name = t(`calendar.marks.${mark}.name`);
   const amount =
     amountPerShare === null ? undefined : t('units.bahtPerShare', { amount: formatExact(amountPerShare, 2) });
-  const lastDayToBuy = exDate > today && mark !== 'split' ? findPreviousTradingDay(calendar, exDate) : null;
+  const lastDayToBuy = exDate > today ? findLastDayToBuy(action, calendar) : null;
 
   function describeSplit(factor: number): string {
     const [oldCount, newCount] = factor >= 1 ? [1, factor] : [roundDecimal(1 / factor, 2), 1];
@@ -51,7 +50,10 @@ export default function ActionRow({ action, isLinked = false }: ActionRowProps) 
         mark === 'XR' && amount !== undefined && { label: t('calendar.subscriptionPrice'), value: amount },
         lastDayToBuy !== null && {
           label: t('calendar.lastDayToBuy'),
-          value: lastDayToBuy === today ? t('calendar.today') : formatDate(lastDayToBuy, language),
+          value:
+            lastDayToBuy === today
+              ? t('calendar.today', { date: formatDatePattern(today, 'd MMM', language) })
+              : formatDate(lastDayToBuy, language),
           tone: 'accent',
         },
         !isLinked && { label: t('calendar.exDate'), value: formatDate(exDate, language) },

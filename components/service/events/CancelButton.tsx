@@ -15,7 +15,7 @@ interface CancelButtonProps {
   registration: Registration;
 }
 
-/** Only the server's clock counts, so after the deadline a tap still asks the server, which says why it refuses. */
+/** Stays enabled after the deadline, because only the server's clock counts. */
 export default function CancelButton({ registration: { id, state, event } }: CancelButtonProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -30,17 +30,12 @@ export default function CancelButton({ registration: { id, state, event } }: Can
       <Confirmation
         isDestructive
         title={label}
-        message={t('events.cancelMessage')}
+        message={isInTime ? t('events.cancelMessage') : t('events.cancelEnded', { time: deadline })}
         confirmLabel={label}
         onConfirm={() => cancel.run(id)}
       >
         {(askForConfirmation) => (
-          <OnlineButton
-            variant="danger"
-            label={label}
-            isBusy={cancel.isPending}
-            onPress={isInTime ? askForConfirmation : () => cancel.run(id)}
-          />
+          <OnlineButton variant="danger" label={label} isBusy={cancel.isPending} onPress={askForConfirmation} />
         )}
       </Confirmation>
       {state === 'registered' && (

@@ -45,7 +45,11 @@ export default function EventDetail({ event }: EventDetailProps) {
       </Column>
       <RowGroup>
         <ListRow icon="calendar" title={formatTimeRange(event.startsAt, event.endsAt, language)} />
-        <ListRow icon={event.location ? 'location' : 'video'} tone="info" title={describeVenue(event, t)} />
+        <ListRow
+          icon={event.online && !event.location ? 'video' : 'location'}
+          tone="info"
+          title={describeVenue(event, t)}
+        />
         <ListRow icon="people" tone="up" title={t('events.capacity', { count: event.capacity })}>
           <SeatsLeft event={event} />
         </ListRow>

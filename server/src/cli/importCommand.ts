@@ -15,17 +15,6 @@ const MAX_PRINTED_ISSUE_COUNT = 20;
 /** A larger file takes over a second, so its steps are announced. */
 const LARGE_FILE_BYTES = 1_000_000;
 
-const KINDS_WITHDRAWABLE_BY_FILE: ImportKindName[] = [
-  'prices',
-  'actions',
-  'holidays',
-  'fx',
-  'members',
-  'holdings',
-  'payments',
-  'holder-registrations',
-];
-
 interface ImportOptions {
   dryRun?: boolean;
   withdraw?: boolean;
@@ -84,7 +73,10 @@ async function importFile(
   const records = parsed.records.map((record) => record.fields);
   const sendRecords = withdraw ? client.withdrawRecords : client.putRecords;
   const result = await sendRecords(kind, records, dryRun).catch((error: unknown) => {
-    if (!(error instanceof OfficeRefusal) || ![409, 413, 422].includes(error.statusCode)) throw error;
+    if (!(error instanceof OfficeRefusal)) throw error;
+    if (withdraw && error.statusCode === 404)
+      throw new Error(`--withdraw does not apply to ${kind}. See the withdraw command`);
+    if (![409, 413, 422].includes(error.statusCode)) throw error;
     const issues = error.issues.map(({ index, message }) => ({
       location: parsed.records[index]?.location ?? '',
       message,
@@ -116,11 +108,6 @@ export function registerImportCommand(program: Command, createClient: () => Offi
     .option('--type <type>', 'for a file without a type column')
     .option('--source <source>', 'for a file without a source column')
     .action(async (kind: ImportKindName, files: string[], options: ImportOptions) => {
-      if (options.withdraw && !KINDS_WITHDRAWABLE_BY_FILE.includes(kind)) {
-        throw new Error(
-          `--withdraw applies to ${KINDS_WITHDRAWABLE_BY_FILE.join(', ')}. See also the withdraw command`,
-        );
-      }
       const client = createClient();
       for (const [index, file] of files.entries()) {
         const progress = files.length > 1 ? `[${index + 1}/${files.length}] ` : '';

@@ -1,5 +1,5 @@
-import type { ImportKind } from './kinds/importKind';
 import { IMPORT_KINDS } from './kinds';
+import type { ImportKind } from './kinds/importKind';
 import { type Column, getCellText } from './table/columns';
 import { FileError } from './table/fileError';
 import { bindColumns, type ColumnBinding } from './table/header';
@@ -100,7 +100,8 @@ export function locateRows(
 
   // A sheet with most of the columns is data with a mistake, which must be refused and not ignored.
   const maxBindingCount = Math.max(...candidates.map(({ header }) => header.bindings.length));
-  const holdsKind = ({ header }: LocatedRows): boolean => header.bindings.length * 2 >= maxBindingCount;
+  const holdsKind = ({ header }: LocatedRows): boolean =>
+    header.bindings.length * 2 > maxBindingCount || maxBindingCount === 0;
   const locatedTables = candidates.filter(holdsKind);
   for (const { header } of locatedTables) assertHeaderValid(header, kind, defaults);
 

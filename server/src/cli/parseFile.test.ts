@@ -187,22 +187,17 @@ describe('workbooks', () => {
   });
 
   test('a sheet of records that lacks a column refuses the workbook', async () => {
+    const createSheet = (header) => ({ rows: [header.split(','), ['AAA', '2026-08-07', 50, 100]] });
     const parsing = parseWorkbook(
-      'members',
-      {
-        rows: [
-          ['memberId', 'email'],
-          ['M1', 'a@example.com'],
-        ],
-      },
-      {
-        rows: [
-          ['memberId', 'emial'],
-          ['M2', 'b@example.com'],
-        ],
-      },
+      'prices',
+      createSheet('symbol,date,close,volume'),
+      createSheet('symbol,date,clsoe,volume'),
     );
-    await expect(parsing).rejects.toThrow('Sheet2, line 1: The header has no column for email');
+    await expect(parsing).rejects.toThrow('Sheet2, line 1: The header has no column for close');
+  });
+
+  test('a date without a known date format is read from its serial number', async () => {
+    expect((await parseWorkbook('holidays', { rows: [['date'], [46251]] })).records).toEqual([{ date: '2026-08-17' }]);
   });
 });
 

@@ -6,6 +6,8 @@ import type { DB } from './schema';
 /** Maps property names to SQL types. */
 type ColumnTypes<Column extends PropertyKey> = Partial<Record<Column, string>>;
 
+type RowColumns<Table extends keyof DB, Row> = Record<'key' | 'values', ColumnTypes<keyof Row & keyof DB[Table]>>;
+
 /**
  * Exposes `rows` to a query as the table `input`. One JSON parameter carries any number of rows, whereas a VALUES
  * list is limited to 65,535 parameters.
@@ -23,7 +25,7 @@ export async function upsertRows<Table extends keyof DB, Row extends object>(
   db: Database,
   table: Table,
   rows: readonly Row[],
-  { key, values }: Record<'key' | 'values', ColumnTypes<keyof Row & keyof DB[Table]>>,
+  { key, values }: RowColumns<Table, Row>,
 ): Promise<void> {
   const listColumns = (columns: object): RawBuilder<unknown> => sql.join(Object.keys(columns).map(sql.ref));
   const assignments = Object.keys(values).map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
@@ -34,20 +36,21 @@ export async function upsertRows<Table extends keyof DB, Row extends object>(
     ON CONFLICT (${listColumns(key)}) DO UPDATE SET ${sql.join(assignments)}`.execute(db);
 }
 
-/** Deletes the rows of `table` whose `key` columns match one of `rows`. Resolves to how many of `rows` matched. */
+/** Deletes the rows of `table` that equal one of `rows` in the `key` and `values` columns. Resolves to their number. */
 export async function deleteRows<Table extends keyof DB, Row extends object>(
   db: Database,
   table: Table,
   rows: readonly Row[],
-  key: ColumnTypes<keyof Row & keyof DB[Table]>,
+  { key, values }: RowColumns<Table, Row>,
 ): Promise<number> {
-  const storedColumns = sql.join(Object.keys(key).map((column) => sql.ref(`stored.${column}`)));
-  const {
-    rows: [result],
-  } = await sql<{ matchCount: number }>`
-    WITH keys AS (SELECT * FROM ${createRecordset(rows, key as object)}), deleted AS (
-      DELETE FROM ${sql.table(table)} stored WHERE (${storedColumns}) IN (TABLE keys) RETURNING ${storedColumns}
-    )
-    SELECT count(*)::integer AS match_count FROM keys JOIN deleted ON ROW(keys.*) = ROW(deleted.*)`.execute(db);
-  return result?.matchCount ?? 0;
+  // PostgreSQL cannot join on IS NOT DISTINCT FROM, so only the nullable columns use it.
+  const compareColumns = (columns: object, operator: string): RawBuilder<unknown>[] =>
+    Object.keys(columns).map((column) => sql`stored.${sql.ref(column)} ${sql.raw(`${operator} input."${column}"`)}`);
+  const conditions = [...compareColumns(key, '='), ...compareColumns(values, 'IS NOT DISTINCT FROM')];
+  const columnTypes: object = { ...key, ...values };
+
+  const { numAffectedRows } = await sql`
+    DELETE FROM ${sql.table(table)} stored USING ${createRecordset(rows, columnTypes)}
+    WHERE ${sql.join(conditions, sql` AND `)}`.execute(db);
+  return Number(numAffectedRows);
 }

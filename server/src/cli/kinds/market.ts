@@ -4,6 +4,7 @@ import { HolidayRecordSchema, PriceBarRecordSchema, QuoteRecordSchema } from '@t
 
 import { DATE_COLUMN, PAYMENT_DATE_ALIASES, SYMBOL_COLUMN, type ImportKind } from './importKind';
 import type { Columns } from '../table/columns';
+import { FileError } from '../table/fileError';
 
 const TRADING_COLUMNS: Columns = {
   symbol: SYMBOL_COLUMN,
@@ -38,12 +39,18 @@ export const holidaysKind: ImportKind = {
   schema: HolidayRecordSchema,
   columns: {
     date: DATE_COLUMN,
-    description: { type: 'localizedText', aliases: ['name', 'holiday', 'วันหยุด', 'รายละเอียด', 'ชื่อ'] },
+    description: { type: 'localizedText', aliases: ['name', 'title', 'holiday', 'วันหยุด', 'รายละเอียด', 'ชื่อ'] },
   },
 };
 
 /** A spreadsheet takes the ratio 5:1 for a time, and saves it as 5:01 or 05:01:00. */
 const RATIO_AS_TIME_PATTERN = /^0?(\d+):0?(\d+)(:00)?$/;
+
+function parseRatio(text: string): string {
+  if (/^\d{4}-\d\d-\d\dT/.test(text))
+    throw new FileError('ratio: The cell holds a date. Format the column as text and enter it again');
+  return text.replace(RATIO_AS_TIME_PATTERN, '$1:$2');
+}
 
 export const actionsKind: ImportKind = {
   schema: CorporateActionRecordSchema,
@@ -78,7 +85,7 @@ export const actionsKind: ImportKind = {
     splitFactor: { type: 'number' },
   },
   toRecords(fields) {
-    if (typeof fields.ratio === 'string') fields.ratio = fields.ratio.replace(RATIO_AS_TIME_PATTERN, '$1:$2');
+    if (typeof fields.ratio === 'string') fields.ratio = parseRatio(fields.ratio);
     const { data: mark } = OtherMarkSchema.safeParse(fields.type);
     return [mark ? { ...fields, type: 'other', mark } : fields];
   },

@@ -3,6 +3,7 @@ import { normalizeDigits } from '@tonkla/domain/numberInput';
 import { extractTimeOfDay, parseDateCell, parseInstantCell, type DateOrder } from './dateCells';
 import { FileError } from './fileError';
 import { parseNumberCell, type DecimalSeparator } from './numberCells';
+import { formatDateSerial } from './readWorkbook';
 
 /** The conventions that a whole file follows. */
 export interface FileConventions {
@@ -71,9 +72,9 @@ export function parseCell(cell: unknown, { type, choices }: Column, conventions:
     case 'number':
       return parseNumberCell(text, conventions.decimalSeparator);
     case 'date':
-      return parseDateCell(text, conventions.dateOrder);
+      return parseDateCell(formatDateSerial(cell) ?? text, conventions.dateOrder);
     case 'instant':
-      return parseInstantCell(text, conventions.dateOrder);
+      return parseInstantCell(formatDateSerial(cell) ?? text, conventions.dateOrder);
     case 'time':
       // Thai writes 09:55 as 9.55.
       return extractTimeOfDay(normalizeDigits(text).replace(/^(\d+)\./, '$1:')) ?? text;

@@ -1,8 +1,11 @@
 import Big from 'big.js';
-import { formatValue, readXlsx, type Sheet } from 'hucre';
+import { formatValue, readXlsx, serialToDate, type Sheet } from 'hucre';
 
 import { FileError } from './fileError';
 import type { Table } from './types';
+
+/** Wider and longer than any valid file. Without it, one formatted cell far away makes a sheet too large to read. */
+const READ_RANGE = 'A1:ZZ500000';
 
 /** Formats such as `000000` or `000-000-0000`, which show the leading zeros of an identifier. */
 const ZERO_PADDED_FORMAT_PATTERN = /^0[0\s"\\-]*0$/;
@@ -11,10 +14,19 @@ const PERCENT_FORMAT_PATTERN = /[0#]\s?%/;
 /** Excel stores a time of day as a date in the days before its epoch. */
 const FIRST_EXCEL_YEAR = 1900;
 
+/** The years 1927 to 2719, which include dates that were entered with a Buddhist year. */
+const DATE_SERIALS = { min: 10_000, max: 299_999 };
+
 /** Excel stores wall-clock time, which arrives in a Date's UTC fields with a floating-point error. */
 function formatExcelDate(date: Date): string {
   const roundedDate = new Date(Math.round(date.getTime() / 1000) * 1000);
   return roundedDate.toISOString().slice(roundedDate.getUTCFullYear() < FIRST_EXCEL_YEAR ? 11 : 0, 19);
+}
+
+/** Returns undefined unless `cell` is the serial number of a date, as which a cell in a built-in Thai format is read. */
+export function formatDateSerial(cell: unknown): string | undefined {
+  const isSerial = typeof cell === 'number' && cell >= DATE_SERIALS.min && cell <= DATE_SERIALS.max;
+  return isSerial ? formatExcelDate(serialToDate(cell)) : undefined;
 }
 
 /** Applies `numberFormat` only where it changes the meaning of `value`, and never where it only rounds. */
@@ -39,8 +51,8 @@ function convertSheet(sheet: Sheet, locationPrefix: string): Table {
 
 /** Reads each visible sheet of an .xlsx file. */
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
-  const { sheets } = await readXlsx(bytes, { readStyles: true }).catch((error: Error) => {
-    throw new FileError(`Is not an .xlsx workbook (${error.message})`);
+  const { sheets } = await readXlsx(bytes, { readStyles: true, range: READ_RANGE }).catch((error: Error) => {
+    throw new FileError(`Cannot be read as an .xlsx workbook of worksheets (${error.message})`);
   });
   const shownSheets = sheets.filter((sheet) => !sheet.hidden && !sheet.veryHidden && sheet.rows.length > 0);
   return shownSheets.map((sheet) => convertSheet(sheet, shownSheets.length > 1 ? `${sheet.name}, ` : ''));

@@ -53,19 +53,19 @@ function registerOfficeRoutes(office: RouteScope, context: ServerContext): void 
     kind: 'content',
     recordSchema: ContentRecordSchema,
     write: (transaction, records) => writeContent(context, transaction, records),
-    withdraw: (transaction, targetId) => withdrawFollowTarget(transaction, { targetType: 'content', targetId }),
+    withdrawById: (transaction, targetId) => withdrawFollowTarget(transaction, { targetType: 'content', targetId }),
   });
   registerOfficeKind(office, context, {
     kind: 'topics',
     recordSchema: TopicRecordSchema,
     write: writeTopics,
-    withdraw: (transaction, targetId) => withdrawFollowTarget(transaction, { targetType: 'topic', targetId }),
+    withdrawById: (transaction, targetId) => withdrawFollowTarget(transaction, { targetType: 'topic', targetId }),
   });
   registerOfficeKind(office, context, {
     kind: 'playlists',
     recordSchema: PlaylistRecordSchema,
     write: writePlaylists,
-    withdraw: (transaction, id) => deleteById(transaction, 'playlists', id),
+    withdrawById: (transaction, id) => deleteById(transaction, 'playlists', id),
   });
 }
 

@@ -56,7 +56,7 @@ describe('ex-date reminders', () => {
   test("one message holds tomorrow's ex-dates of followed symbols", async () => {
     await putActions({}, { symbol: 'BBB', type: 'XR' }, { symbol: 'CCC' }, { type: 'XM', exDate: '2026-08-14' });
     await runReminderJob();
-    expect(getPushedBodies()).toEqual(['AAA XD on 13 Aug, BBB XR on 13 Aug']);
+    expect(getPushedBodies()).toEqual(['AAA XD on 13 Aug (buy by 12 Aug), BBB XR on 13 Aug (buy by 12 Aug)']);
   });
 
   test('two workers at once and a later run repeat nothing', async () => {
@@ -71,7 +71,7 @@ describe('ex-date reminders', () => {
     await runReminderJob();
     await putActions({ symbol: 'BBB' });
     await runReminderJob();
-    expect(getPushedBodies()).toEqual(['AAA XD on 13 Aug', 'BBB XD on 13 Aug']);
+    expect(getPushedBodies()).toEqual(['AAA XD on 13 Aug (buy by 12 Aug)', 'BBB XD on 13 Aug (buy by 12 Aug)']);
   });
 
   test.each([

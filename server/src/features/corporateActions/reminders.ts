@@ -1,6 +1,5 @@
 import { addCalendarDays, getBangkokDate, type CalendarDate } from '@tonkla/domain/bangkokTime';
 import {
-  describeDeadline,
   describeExDate,
   EX_DATE_REMINDER_SEPARATOR,
   EX_DATE_REMINDER_TITLE,
@@ -39,17 +38,15 @@ function selectPendingReminders(
     index,
     id: action.id,
     symbol: action.symbol,
-    th: describeExDate(action, 'th'),
-    en: describeExDate(action, 'en'),
+    th: describeExDate(action, calendar, 'th'),
+    en: describeExDate(action, calendar, 'en'),
     path: getReminderPath(action.exDate),
   }));
   return sql`
     SELECT watch_items.user_id, array_agg(input.id) AS action_ids, min(input.path) AS path,
       jsonb_build_object(
-        'th', string_agg(input.th, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index)
-          || ${describeDeadline(calendar, today, 'th')},
+        'th', string_agg(input.th, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index),
         'en', string_agg(input.en, ${EX_DATE_REMINDER_SEPARATOR} ORDER BY input.index)
-          || ${describeDeadline(calendar, today, 'en')}
       ) AS body
     FROM ${createRecordset(rows, { index: 'integer', id: 'text', symbol: 'text', th: 'text', en: 'text', path: 'text' })}
     JOIN watch_items USING (symbol)

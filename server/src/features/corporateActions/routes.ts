@@ -9,12 +9,8 @@ import { sendExDateReminders } from './reminders';
 import type { ServerContext } from '../../context';
 import { DAYTIME_HOURLY_SCHEDULE } from '../../jobs/queue';
 import type { Feature } from '../feature';
-import {
-  listCorporateActions,
-  withdrawCorporateAction,
-  withdrawCorporateActions,
-  writeCorporateActions,
-} from './queries';
+import { listCorporateActions } from './queries';
+import { withdrawCorporateActionById, withdrawCorporateActions, writeCorporateActions } from './writeActions';
 import type { MarketCache } from '../market/marketCache';
 import { registerOfficeKind } from '../office/officeKind';
 
@@ -32,7 +28,7 @@ export function createCorporateActionsFeature(context: ServerContext, marketCach
         kind: 'actions',
         recordSchema: CorporateActionRecordSchema,
         write: writeCorporateActions,
-        withdraw: withdrawCorporateAction,
+        withdrawById: withdrawCorporateActionById,
         withdrawRecords: withdrawCorporateActions,
         afterCommit: marketCache.refresh,
       });

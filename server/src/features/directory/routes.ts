@@ -19,7 +19,7 @@ export function createDirectoryFeature(context: ServerContext): Feature {
         kind: 'directory',
         recordSchema: DirectoryRecordSchema,
         write: writeDirectory,
-        withdraw: (transaction, id) => deleteById(transaction, 'directoryEntries', id),
+        withdrawById: (transaction, id) => deleteById(transaction, 'directoryEntries', id),
       });
     },
   };

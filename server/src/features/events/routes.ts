@@ -57,7 +57,7 @@ function registerOfficeRoutes(office: RouteScope, context: ServerContext): void 
     kind: 'events',
     recordSchema: EventRecordSchema,
     write: (transaction, records) => writeEvents(context, transaction, records),
-    withdraw: (transaction, id) => withdrawEvent(context, transaction, id),
+    withdrawById: (transaction, id) => withdrawEvent(context, transaction, id),
   });
 
   office.get(

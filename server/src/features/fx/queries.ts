@@ -5,7 +5,10 @@ import type { Database } from '../../db/connection';
 import { deleteRows, upsertRows } from '../../db/recordset';
 import { assertNoFutureDates, deduplicateRecords, type Indexed } from '../office/recordErrors';
 
-const RATE_KEY = { date: 'date', base: 'text', quote: 'text' };
+const RATE_COLUMNS = {
+  key: { date: 'date', base: 'text', quote: 'text' },
+  values: { rate: 'numeric' },
+};
 
 export async function listCurrencies(db: Database): Promise<string[]> {
   const pairs = await db.selectFrom('fxRates').select(['base', 'quote']).distinct().execute();
@@ -39,12 +42,9 @@ export async function listLatestRates(db: Database, { base, quote }: CurrencyPai
 export async function writeFxRates(transaction: Database, records: Indexed<FxRate>[], now: Date): Promise<void> {
   assertNoFutureDates(records, now);
   const rates = deduplicateRecords(records, 'pair and date', ({ base, quote, date }) => `${base}/${quote} ${date}`);
-  await upsertRows(transaction, 'fxRates', rates, {
-    key: RATE_KEY,
-    values: { rate: 'numeric' },
-  });
+  await upsertRows(transaction, 'fxRates', rates, RATE_COLUMNS);
 }
 
 export function withdrawFxRates(transaction: Database, records: FxRate[]): Promise<number> {
-  return deleteRows(transaction, 'fxRates', records, RATE_KEY);
+  return deleteRows(transaction, 'fxRates', records, RATE_COLUMNS);
 }

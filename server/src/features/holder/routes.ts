@@ -11,13 +11,8 @@ import type { ServerContext } from '../../context';
 import { getRequestLanguage } from '../../http/request';
 import type { Feature, RouteScope } from '../feature';
 import { listHolderRegistrations, listPayments, requireHolder } from './queries';
-import {
-  withdrawHolderRegistrations,
-  withdrawPayment,
-  withdrawPayments,
-  writeHolderRegistrations,
-  writePayments,
-} from './writeRecords';
+import { withdrawHolderRegistrations, withdrawPayments, writeHolderRegistrations, writePayments } from './writeRecords';
+import { deleteById } from '../../db/deleteById';
 import { registerOfficeKind } from '../office/officeKind';
 import { createTicket, listTickets } from '../tickets/queries';
 
@@ -59,7 +54,7 @@ export function createHolderFeature(context: ServerContext): Feature {
         kind: 'payments',
         recordSchema: PaymentRecordSchema,
         write: (transaction, records) => writePayments(transaction, records, context.clock.now()),
-        withdraw: withdrawPayment,
+        withdrawById: (transaction, id) => deleteById(transaction, 'benefitPayments', id),
         withdrawRecords: withdrawPayments,
       });
       registerOfficeKind(office, context, {

@@ -4,15 +4,30 @@ import { addYears } from 'date-fns/addYears';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/connection';
-import { deleteById } from '../../db/deleteById';
 import { deleteRows, upsertRows } from '../../db/recordset';
 import { resolveMemberRecords } from '../members/memberRecords';
 import { createSourceSpeller } from '../members/sourceSpelling';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertRecordsValid, assertUniqueRecords, type Indexed } from '../office/recordErrors';
 
-/** Includes the member, so that a record stays if a correction has since moved it. */
-const WITHDRAWAL_KEY = { id: 'text', memberId: 'text' };
+const PAYMENT_COLUMNS = {
+  key: { id: 'text' },
+  values: {
+    memberId: 'text',
+    source: 'text',
+    symbol: 'text',
+    type: 'payment_type',
+    payDate: 'date',
+    gross: 'numeric',
+    taxWithheld: 'numeric',
+    corporateTaxRate: 'numeric',
+  },
+};
+
+const REGISTRATION_COLUMNS = {
+  key: { id: 'text' },
+  values: { memberId: 'text', symbol: 'text', units: 'numeric', holderNumber: 'text', registeredOn: 'date' },
+};
 
 /** A reassignment is either a correction or an id reused by mistake, which only the back office can tell apart. */
 async function listReassignmentWarnings(
@@ -58,28 +73,12 @@ export async function writePayments(
   const payments = await identifyPayments(transaction, records);
   assertUniqueRecords(payments);
   outcome.warnings.push(...(await listReassignmentWarnings(transaction, 'benefitPayments', payments)));
-  await upsertRows(transaction, 'benefitPayments', payments, {
-    key: { id: 'text' },
-    values: {
-      memberId: 'text',
-      source: 'text',
-      symbol: 'text',
-      type: 'payment_type',
-      payDate: 'date',
-      gross: 'numeric',
-      taxWithheld: 'numeric',
-      corporateTaxRate: 'numeric',
-    },
-  });
+  await upsertRows(transaction, 'benefitPayments', payments, PAYMENT_COLUMNS);
   return outcome;
 }
 
-export function withdrawPayment(transaction: Database, id: string): Promise<boolean> {
-  return deleteById(transaction, 'benefitPayments', id);
-}
-
 export async function withdrawPayments(transaction: Database, records: Indexed<PaymentRecord>[]): Promise<number> {
-  return deleteRows(transaction, 'benefitPayments', await identifyPayments(transaction, records), WITHDRAWAL_KEY);
+  return deleteRows(transaction, 'benefitPayments', await identifyPayments(transaction, records), PAYMENT_COLUMNS);
 }
 
 function identifyRegistration(
@@ -97,10 +96,7 @@ export async function writeHolderRegistrations(
   assertUniqueRecords(registrations);
   outcome.warnings.push(...(await listReassignmentWarnings(transaction, 'holderRegistrations', registrations)));
 
-  await upsertRows(transaction, 'holderRegistrations', registrations, {
-    key: { id: 'text' },
-    values: { memberId: 'text', symbol: 'text', units: 'numeric', holderNumber: 'text', registeredOn: 'date' },
-  });
+  await upsertRows(transaction, 'holderRegistrations', registrations, REGISTRATION_COLUMNS);
   return outcome;
 }
 
@@ -108,5 +104,5 @@ export function withdrawHolderRegistrations(
   transaction: Database,
   records: Indexed<HolderRegistrationRecord>[],
 ): Promise<number> {
-  return deleteRows(transaction, 'holderRegistrations', records.map(identifyRegistration), WITHDRAWAL_KEY);
+  return deleteRows(transaction, 'holderRegistrations', records.map(identifyRegistration), REGISTRATION_COLUMNS);
 }

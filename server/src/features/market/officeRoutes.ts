@@ -9,7 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { RouteScope } from '../feature';
 import type { MarketCache } from './marketCache';
-import { withdrawHoliday, withdrawHolidays, writeHolidays, writeTradingSessions } from './writeCalendar';
+import { withdrawHolidayByDate, withdrawHolidays, writeHolidays, writeTradingSessions } from './writeCalendar';
 import { withdrawPriceBars, writePriceBars, writeQuotes } from './writePrices';
 import { writeSecurities } from './writeSecurities';
 import { registerOfficeKind } from '../office/officeKind';
@@ -41,7 +41,7 @@ export function registerMarketOfficeRoutes(office: RouteScope, context: ServerCo
     kind: 'holidays',
     recordSchema: HolidayRecordSchema,
     write: writeHolidays,
-    withdraw: withdrawHoliday,
+    withdrawById: withdrawHolidayByDate,
     withdrawRecords: withdrawHolidays,
     afterCommit,
   });

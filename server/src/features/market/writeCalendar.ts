@@ -16,10 +16,10 @@ export async function writeHolidays(transaction: Database, records: Indexed<Holi
 
 export async function withdrawHolidays(transaction: Database, records: Pick<HolidayRecord, 'date'>[]): Promise<number> {
   await beginMarketRevision(transaction, 'all');
-  return deleteRows(transaction, 'holidays', records, { date: 'date' });
+  return deleteRows(transaction, 'holidays', records, { key: { date: 'date' }, values: {} });
 }
 
-export async function withdrawHoliday(transaction: Database, date: string): Promise<boolean> {
+export async function withdrawHolidayByDate(transaction: Database, date: string): Promise<boolean> {
   if (!CalendarDateSchema.safeParse(date).success) throw createInvalidInputError('id: Expected a date as YYYY-MM-DD');
   return (await withdrawHolidays(transaction, [{ date }])) > 0;
 }

@@ -137,14 +137,11 @@ export async function writePriceBars(
   return addOutdatedCount(outcome, outdatedCount);
 }
 
-/** A day's live quote stays, since no price file wrote it. */
 export async function withdrawPriceBars(transaction: Database, records: PriceBarRecord[]): Promise<number> {
   await beginMarketRevision(transaction, 'all');
-  const keys = records.map(({ symbol, date }) => ({ symbol, date, isLive: false }));
-  const withdrawnCount = await deleteRows(transaction, 'dailyPrices', keys, {
-    symbol: 'text',
-    date: 'date',
-    isLive: 'boolean',
+  const withdrawnCount = await deleteRows(transaction, 'dailyPrices', records, {
+    key: { symbol: 'text', date: 'date' },
+    values: { close: 'numeric', volume: 'bigint' },
   });
 
   const dates = [...new Set(records.map((bar) => bar.date))];

@@ -11,7 +11,7 @@ export interface EmailChange {
   newEmail: string;
 }
 
-async function revokeAccess({ clock }: ServerContext, transaction: Database, userIds: string[]): Promise<void> {
+export async function revokeAccess({ clock }: ServerContext, transaction: Database, userIds: string[]): Promise<void> {
   const anyUserId = sql<string>`ANY(${userIds})`;
   await transaction.deleteFrom('authorizationCodes').where('userId', '=', anyUserId).execute();
   await transaction.deleteFrom('sessions').where('userId', '=', anyUserId).execute();

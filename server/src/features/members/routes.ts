@@ -3,7 +3,8 @@ import { MemberRecordSchema, ProfileUpdateSchema, UserSchema } from '@tonkla/dom
 import type { ServerContext } from '../../context';
 import type { Feature } from '../feature';
 import { getUser, updateProfile } from './queries';
-import { withdrawMembers, writeMembers } from './writeMembers';
+import { withdrawMembers } from './withdrawMembers';
+import { writeMembers } from './writeMembers';
 import { registerOfficeKind } from '../office/officeKind';
 
 export function createMembersFeature(context: ServerContext): Feature {
@@ -22,7 +23,7 @@ export function createMembersFeature(context: ServerContext): Feature {
         kind: 'members',
         recordSchema: MemberRecordSchema,
         write: (transaction, records) => writeMembers(context, transaction, records),
-        withdrawRecords: withdrawMembers,
+        withdrawRecords: (transaction, records) => withdrawMembers(context, transaction, records),
       });
     },
   };

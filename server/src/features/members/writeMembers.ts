@@ -5,7 +5,7 @@ import { excludeDeletedMembers } from './memberRecords';
 import { moveAccounts, type EmailChange } from './moveAccounts';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { createRecordset, deleteRows } from '../../db/recordset';
+import { createRecordset } from '../../db/recordset';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoRecordConflicts, deduplicateRecords, type Indexed } from '../office/recordErrors';
 
@@ -60,27 +60,4 @@ export async function writeMembers(
       holder_services_enabled = excluded.holder_services_enabled`.execute(transaction);
 
   return { ...outcome, warnings: [...outcome.warnings, ...mergeWarnings] };
-}
-
-/** Removes members who were imported by mistake. Refuses any who has records, because those would be deleted too. */
-export async function withdrawMembers(transaction: Database, records: Indexed<MemberRecord>[]): Promise<number> {
-  const { rows: membersInUse } = await sql<{ index: number }>`
-    SELECT index FROM ${createRecordset(records, { index: 'integer', memberId: 'text' })}
-    WHERE "memberId" IN (
-      SELECT member_id FROM holding_snapshots UNION SELECT member_id FROM benefit_payments
-      UNION SELECT member_id FROM holder_registrations UNION SELECT member_id FROM tickets WHERE type <> 'support'
-    )`.execute(transaction);
-  assertNoRecordConflicts(
-    membersInUse.map(({ index }) => ({
-      index,
-      message: 'memberId: Has holdings, payments, holder registrations or holder requests',
-    })),
-  );
-
-  await transaction
-    .updateTable('tickets')
-    .set({ memberId: null })
-    .where('memberId', '=', sql<string>`ANY(${records.map((record) => record.memberId)})`)
-    .execute();
-  return deleteRows(transaction, 'members', records, { memberId: 'text' });
 }

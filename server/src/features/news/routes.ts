@@ -26,7 +26,7 @@ export function createNewsFeature(context: ServerContext): Feature {
         kind: 'news',
         recordSchema: NewsRecordSchema,
         write: (transaction, records) => writeNews(context, transaction, records),
-        withdraw: (transaction, id) => withdrawPublication(transaction, 'news', id),
+        withdrawById: (transaction, id) => withdrawPublication(transaction, 'news', id),
       });
     },
     tasks: { announceNews: () => announceNews(context) },

@@ -32,8 +32,8 @@ interface OfficeKind<OfficeRecord> {
   /** Must be idempotent. Throwing rolls back the whole request. */
   write(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<Partial<WriteOutcome> | void>;
   /** Resolves to false if no record has `id`. */
-  withdraw?(transaction: Database, id: string): Promise<boolean>;
-  /** For a kind whose records need no id. Resolves to how many of `records` were stored. */
+  withdrawById?(transaction: Database, id: string): Promise<boolean>;
+  /** Deletes those of `records` that are stored unchanged, and resolves to their number. */
   withdrawRecords?(transaction: Database, records: Indexed<OfficeRecord>[]): Promise<number>;
   /** Runs between the commit and the response. */
   afterCommit?(): Promise<void>;
@@ -52,7 +52,7 @@ function toRecordIssues(validationErrors: FastifySchemaValidationError[]): Recor
 export function registerOfficeKind<OfficeRecord extends object>(
   office: RouteScope,
   context: ServerContext,
-  { kind, recordSchema, write, withdraw, withdrawRecords, afterCommit }: OfficeKind<OfficeRecord>,
+  { kind, recordSchema, write, withdrawById, withdrawRecords, afterCommit }: OfficeKind<OfficeRecord>,
 ): void {
   function registerRecordsRoute(method: 'PUT' | 'DELETE', operation: string, applyRecords: typeof write): void {
     office.route({
@@ -87,14 +87,18 @@ export function registerOfficeKind<OfficeRecord extends object>(
   if (withdrawRecords) {
     registerRecordsRoute('DELETE', 'withdraw', async (transaction, records) => {
       const skippedCount = records.length - (await withdrawRecords(transaction, records));
-      return { skippedCount, warnings: skippedCount > 0 ? [`Records that are not stored: ${skippedCount}`] : [] };
+      return {
+        skippedCount,
+        warnings:
+          skippedCount > 0 ? [`Records that are not stored, or have been corrected since: ${skippedCount}`] : [],
+      };
     });
   }
 
-  if (!withdraw) return;
+  if (!withdrawById) return;
   office.delete(`/${kind}/:id`, { schema: { params: IdParamsSchema } }, async (request, reply) => {
     await executeOfficeWrite(context, { kind, operation: 'withdraw', recordCount: 1 }, async (transaction) => {
-      if (!(await withdraw(transaction, request.params.id))) throw createNotFoundError();
+      if (!(await withdrawById(transaction, request.params.id))) throw createNotFoundError();
     });
     await afterCommit?.();
     return reply.code(204).send();

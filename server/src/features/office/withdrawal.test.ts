@@ -77,16 +77,42 @@ test('withdrawing an old file leaves the newer snapshot', async () => {
 test('after a member is withdrawn, their address can take another member id', async () => {
   await withdrawRecords('members', [MEMBER]);
   await server.putRecords('members', [{ ...MEMBER, memberId: '0001' }]);
-  expect((await member.get('/me')).body.memberId).toBe('0001');
+  expect((await server.signIn(MEMBER)).user.memberId).toBe('0001');
 });
 
 test('a withdrawn member keeps their support messages', async () => {
   await member.post('/me/support', { subject: 'Wrong id', message: 'My member id is wrong.' });
   await withdrawRecords('members', [MEMBER]);
-  expect((await member.get('/me/support')).body).toHaveLength(1);
+  const returningMember = await server.signIn(MEMBER);
+  expect((await returningMember.get('/me/support')).body).toHaveLength(1);
 });
 
 test('a member with records cannot be withdrawn', async () => {
   await server.putRecords('payments', [PAYMENT]);
   expect((await withdrawRecords('members', [MEMBER])).status).toBe(409);
+});
+
+test("withdrawing a member ends their account's sessions", async () => {
+  await withdrawRecords('members', [MEMBER]);
+  expect((await member.get('/me')).status).toBe(401);
+});
+
+test.each([
+  ['payments', PAYMENT, { gross: 600 }],
+  ['prices', createBar('AAA', '2026-08-11', 50), { close: 51 }],
+  ['holdings', HOLDING, { marketValue: 500 }],
+  ['members', MEMBER, { email: 'corrected@example.com' }],
+])('withdrawing %s leaves a record that has been corrected since', async (kind, record, correction) => {
+  await server.putRecords(kind, [{ ...record, ...correction }]);
+  expect((await withdrawRecords(kind, [record])).body).toMatchObject({ acceptedCount: 0, skippedCount: 1 });
+});
+
+test('a withdrawn snapshot leaves the earlier units on which a dividend is owed', async () => {
+  await member.put('/me/wealth-consent', { granted: true });
+  await server.putRecords('actions', [{ symbol: 'AAA', type: 'XD', exDate: '2026-08-03', amountPerShare: 1 }]);
+  await server.putRecords('holdings', [{ ...HOLDING, units: 1000, asOf: '2026-03-02T17:00:00+07:00' }]);
+  await server.putRecords('holdings', [HOLDING]);
+  await withdrawRecords('holdings', [HOLDING]);
+  await server.putRecords('holdings', [{ ...HOLDING, units: 5000 }]);
+  expect((await member.get('/me/income')).body).toMatchObject([{ gross: 1000 }]);
 });

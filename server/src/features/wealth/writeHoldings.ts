@@ -1,17 +1,19 @@
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { RecordIssue } from '@tonkla/domain/schemas/office';
 import type { HoldingRecord } from '@tonkla/domain/schemas/wealth';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { createRecordset, deleteRows } from '../../db/recordset';
+import { createRecordset } from '../../db/recordset';
 import { resolveMemberRecords } from '../members/memberRecords';
 import { createSourceSpeller } from '../members/sourceSpelling';
 import type { WriteOutcome } from '../office/officeKind';
 import { assertNoRecordConflicts, assertRecordsValid, assertUniqueRecords, type Indexed } from '../office/recordErrors';
 
 type Snapshot = Indexed<Pick<HoldingRecord, 'memberId' | 'source' | 'asOf'>>;
+
+const SNAPSHOT_COLUMNS = { index: 'integer', memberId: 'text', source: 'text', asOf: 'timestamptz' };
 
 /** Returns one snapshot per member and source. Refuses an `asOf` that is in the future or differs within one. */
 function collectSnapshots(records: Indexed<HoldingRecord>[], now: Date): Snapshot[] {
@@ -32,12 +34,27 @@ function collectSnapshots(records: Indexed<HoldingRecord>[], now: Date): Snapsho
   return [...snapshotsByKey.values()];
 }
 
-async function normalizeSources(
+async function identifyHoldings(
   transaction: Database,
   records: Indexed<HoldingRecord>[],
-): Promise<Indexed<HoldingRecord>[]> {
+): Promise<(Indexed<HoldingRecord> & { id: string })[]> {
   const spellSource = await createSourceSpeller(transaction, 'holdingSnapshots');
-  return records.map((record) => ({ ...record, source: spellSource(record.source) }));
+  return records.map((record) => {
+    const source = spellSource(record.source);
+    return { ...record, source, id: record.id ?? `${source}:${record.symbol}` };
+  });
+}
+
+/** Deletes the stored snapshot of each member and source in `snapshots`, and the unit changes from its `asOf` on. */
+async function deleteSnapshots(transaction: Database, snapshots: RawBuilder<unknown>): Promise<void> {
+  await sql`
+    WITH keys AS (SELECT * FROM ${snapshots}), deleted AS (
+      DELETE FROM holding_snapshots WHERE (member_id, source) IN (SELECT "memberId", source FROM keys)
+    )
+    DELETE FROM unit_changes changes USING keys
+    WHERE (changes.member_id, changes.source) = (keys."memberId", keys.source) AND as_of >= keys."asOf"`.execute(
+    transaction,
+  );
 }
 
 /** Replaces each member's holdings from each source in `allRecords`. Other sources are untouched. */
@@ -46,19 +63,10 @@ export async function writeHoldings(
   transaction: Database,
   allRecords: Indexed<HoldingRecord>[],
 ): Promise<WriteOutcome> {
-  const { records, outcome } = await resolveMemberRecords(transaction, await normalizeSources(transaction, allRecords));
-  const snapshots = createRecordset(collectSnapshots(records, context.clock.now()), {
-    index: 'integer',
-    memberId: 'text',
-    source: 'text',
-    asOf: 'timestamptz',
-  });
-  const identifiedRecords = records.map((record) => ({
-    ...record,
-    id: record.id ?? `${record.source}:${record.symbol}`,
-  }));
-  assertUniqueRecords(identifiedRecords, ({ memberId, source }) => [memberId, source]);
-  const holdings = createRecordset(identifiedRecords, {
+  const { records, outcome } = await resolveMemberRecords(transaction, await identifyHoldings(transaction, allRecords));
+  const snapshots = createRecordset(collectSnapshots(records, context.clock.now()), SNAPSHOT_COLUMNS);
+  assertUniqueRecords(records, ({ memberId, source }) => [memberId, source]);
+  const holdings = createRecordset(records, {
     memberId: 'text',
     source: 'text',
     id: 'text',
@@ -80,29 +88,42 @@ export async function writeHoldings(
     })),
   );
 
+  await deleteSnapshots(transaction, snapshots);
   await sql`
-    INSERT INTO holding_snapshots (member_id, source, as_of) SELECT "memberId", source, "asOf" FROM ${snapshots}
-    ON CONFLICT (member_id, source) DO UPDATE SET as_of = excluded.as_of`.execute(transaction);
+    INSERT INTO holding_snapshots (member_id, source, as_of)
+    SELECT "memberId", source, "asOf" FROM ${snapshots}`.execute(transaction);
   await sql`
-    WITH replaced AS (
-      DELETE FROM holdings WHERE (member_id, source) IN (SELECT "memberId", source FROM ${snapshots})
-      RETURNING member_id, source, symbol, units
+    WITH reported AS (SELECT * FROM ${holdings}), inserted AS (
+      INSERT INTO holdings (member_id, source, id, symbol, name, asset_class, units, market_value)
+      SELECT * FROM reported WHERE units > 0
     ), compared (member_id, source, symbol, old_units, new_units) AS (
-      SELECT *, 0 FROM replaced UNION ALL SELECT "memberId", source, symbol, 0, units FROM ${holdings}
+      (SELECT DISTINCT ON (member_id, source, symbol) member_id, source, symbol, units, 0 FROM unit_changes
+        WHERE (member_id, source) IN (SELECT "memberId", source FROM ${snapshots})
+        ORDER BY member_id, source, symbol, as_of DESC)
+      UNION ALL SELECT "memberId", source, symbol, NULL, units FROM reported
     )
     INSERT INTO unit_changes (member_id, source, symbol, as_of, units)
     SELECT member_id, source, symbol, as_of, sum(new_units)
     FROM compared JOIN holding_snapshots USING (member_id, source)
-    GROUP BY member_id, source, symbol, as_of HAVING sum(new_units) <> sum(old_units)
-    ON CONFLICT (member_id, source, symbol, as_of) DO UPDATE SET units = excluded.units`.execute(transaction);
-  await sql`
-    INSERT INTO holdings (member_id, source, id, symbol, name, asset_class, units, market_value)
-    SELECT * FROM ${holdings} WHERE units > 0`.execute(transaction);
+    GROUP BY member_id, source, symbol, as_of
+    HAVING sum(new_units) IS DISTINCT FROM sum(old_units)`.execute(transaction);
   return outcome;
 }
 
-/** Deletes the snapshots that `records` belong to, with their history, so that an older file is accepted again. */
-export async function withdrawHoldings(transaction: Database, records: Indexed<HoldingRecord>[]): Promise<number> {
-  const key = { memberId: 'text', source: 'text', asOf: 'timestamptz' };
-  return deleteRows(transaction, 'holdingSnapshots', await normalizeSources(transaction, records), key);
+/** Deletes each snapshot that `allRecords` wrote and nothing has corrected, so that an older file is accepted again. */
+export async function withdrawHoldings(transaction: Database, allRecords: Indexed<HoldingRecord>[]): Promise<number> {
+  const records = await identifyHoldings(transaction, allRecords);
+  const input = createRecordset(records, { ...SNAPSHOT_COLUMNS, id: 'text', units: 'numeric', marketValue: 'numeric' });
+  const { rows: snapshots } = await sql<Snapshot & { recordCount: number }>`
+    SELECT snapshots.member_id, snapshots.source, snapshots.as_of::text, count(*)::integer AS record_count FROM ${input}
+    JOIN holding_snapshots snapshots
+      ON (snapshots.member_id, snapshots.source, snapshots.as_of) = (input."memberId", input.source, input."asOf")
+    LEFT JOIN holdings ON (holdings.member_id, holdings.source, holdings.id) = (input."memberId", input.source, input.id)
+    GROUP BY snapshots.member_id, snapshots.source
+    HAVING every(input.units = coalesce(holdings.units, 0) AND input."marketValue" = market_value IS NOT FALSE)`.execute(
+    transaction,
+  );
+
+  await deleteSnapshots(transaction, createRecordset(snapshots, SNAPSHOT_COLUMNS));
+  return snapshots.reduce((sum, snapshot) => sum + snapshot.recordCount, 0);
 }
