@@ -19,7 +19,6 @@ import File02Icon from '@hugeicons/core-free-icons/File02Icon';
 import FingerPrintIcon from '@hugeicons/core-free-icons/FingerPrintIcon';
 import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
-import Invoice03Icon from '@hugeicons/core-free-icons/Invoice03Icon';
 import Leaf01Icon from '@hugeicons/core-free-icons/Leaf01Icon';
 import LiveStreaming02Icon from '@hugeicons/core-free-icons/LiveStreaming02Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
@@ -40,6 +39,7 @@ import PercentIcon from '@hugeicons/core-free-icons/PercentIcon';
 import PieChartIcon from '@hugeicons/core-free-icons/PieChartIcon';
 import PlayCircleIcon from '@hugeicons/core-free-icons/PlayCircleIcon';
 import PlayListIcon from '@hugeicons/core-free-icons/PlayListIcon';
+import ReceiptTextIcon from '@hugeicons/core-free-icons/ReceiptTextIcon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import SecurityCheckIcon from '@hugeicons/core-free-icons/SecurityCheckIcon';
 import Share08Icon from '@hugeicons/core-free-icons/Share08Icon';
@@ -108,7 +108,7 @@ export const ICONS = {
   star: StarIcon,
   support: CustomerSupportIcon,
   target: Target02Icon,
-  tax: Invoice03Icon,
+  tax: ReceiptTextIcon,
   theme: Moon02Icon,
   ticket: Ticket01Icon,
   topic: Tag01Icon,

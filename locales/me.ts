@@ -46,7 +46,7 @@ export const meMessages = {
     markAllRead: { en: 'Mark all as read', th: 'ทำเครื่องหมายว่าอ่านแล้วทั้งหมด' },
     settings: { en: 'Notification settings', th: 'ตั้งค่าการแจ้งเตือน' },
     permissionOff: { en: 'Notifications are off on this phone', th: 'การแจ้งเตือนในเครื่องนี้ปิดอยู่' },
-    inboxStillWorks: { en: 'You still find them under the bell.', th: 'คุณยังอ่านได้จากไอคอนกระดิ่ง' },
+    inboxStillWorks: { en: 'You can still find them under the bell.', th: 'คุณยังอ่านได้จากไอคอนกระดิ่ง' },
     enableInSettings: { en: 'Enable in settings', th: 'เปิดใช้ในการตั้งค่า' },
     allow: { en: 'Allow notifications', th: 'อนุญาตการแจ้งเตือน' },
     alwaysSent: {
@@ -64,7 +64,7 @@ export const meMessages = {
       },
       events: {
         name: { en: 'Events', th: 'กิจกรรม' },
-        description: { en: 'A seat won, a new time, and the day before', th: 'เมื่อได้ที่นั่ง เปลี่ยนเวลา และก่อนวันงาน 1 วัน' },
+        description: { en: 'Waitlist seats, time changes and reminders', th: 'เมื่อได้ที่นั่ง เปลี่ยนเวลา และก่อนวันงาน 1 วัน' },
       },
       content: {
         name: { en: 'New content', th: 'เนื้อหาใหม่' },

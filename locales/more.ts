@@ -33,7 +33,7 @@ export const moreMessages = {
     },
   },
   privacy: {
-    title: { en: 'Privacy and security', th: 'ความเป็นส่วนตัวและความปลอดภัย' },
+    title: { en: 'Privacy and security', th: 'ข้อมูลและความปลอดภัย' },
     hideAmounts: { en: 'Hide amounts', th: 'ซ่อนจำนวนเงิน' },
     showAmounts: { en: 'Show amounts', th: 'แสดงจำนวนเงิน' },
     hideAmountsHint: { en: 'Your holdings, income and tax', th: 'หลักทรัพย์ที่ถือครอง รายได้ และภาษี' },
@@ -68,7 +68,7 @@ export const moreMessages = {
       later: {
         title: { en: 'When our staff carry it out', th: 'เมื่อเจ้าหน้าที่ดำเนินการ' },
         detail: {
-          en: 'Your account, follows, registrations and our copy of your holdings are deleted for good. Until then, you can sign in and withdraw the request.',
+          en: 'Your account, follows, event registrations and our copy of your holdings are deleted for good. Until then, you can sign in and withdraw the request.',
           th: 'บัญชี รายการที่ติดตาม การลงทะเบียน และสำเนาข้อมูลหลักทรัพย์จะถูกลบถาวร ก่อนหน้านั้นคุณเข้าสู่ระบบเพื่อยกเลิกคำขอได้',
         },
       },
@@ -93,20 +93,23 @@ export const moreMessages = {
     networkName: { en: 'Network name', th: 'ชื่อเครือข่าย' },
     askForName: { en: 'Ask our staff for the network’s name.', th: 'สอบถามชื่อเครือข่ายได้จากเจ้าหน้าที่' },
     openOnAndroid: {
-      en: 'At the exchange, open your phone’s Wi-Fi settings.',
+      en: 'Open your Wi-Fi settings when you are at the exchange.',
       th: 'เปิดการตั้งค่า Wi-Fi เมื่ออยู่ที่ตลาดหลักทรัพย์',
     },
     openOnIos: {
       en: 'At the exchange, open Settings, go back to its first page and tap Wi-Fi.',
       th: 'เมื่ออยู่ที่ตลาดหลักทรัพย์ ให้เปิดการตั้งค่า กลับไปหน้าแรก แล้วแตะ Wi-Fi',
     },
-    chooseNetwork: { en: 'Choose the network with exactly this name.', th: 'เลือกเครือข่ายที่ชื่อตรงกันทุกตัวอักษร' },
+    chooseNetwork: {
+      en: 'Choose the exchange’s network, and check its exact name.',
+      th: 'เลือกเครือข่ายของตลาดหลักทรัพย์ โดยตรวจชื่อให้ตรงทุกตัวอักษร',
+    },
     acceptTerms: {
       en: 'If a page of terms opens, accept them to go online.',
       th: 'หากมีหน้าเงื่อนไขปรากฏขึ้น ให้กดยอมรับเพื่อเริ่มใช้งาน',
     },
     openSettings: { en: 'Open Wi-Fi settings', th: 'เปิดการตั้งค่า Wi-Fi' },
-    note: { en: 'Tonkla never changes your network itself.', th: 'ต้นกล้าจะไม่เปลี่ยนเครือข่ายของคุณเอง' },
+    note: { en: 'Tonkla never changes your network itself.', th: 'ต้นกล้าจะไม่เปลี่ยนเครือข่ายให้โดยอัตโนมัติ' },
   },
   support: {
     title: { en: 'Support', th: 'ติดต่อเจ้าหน้าที่' },

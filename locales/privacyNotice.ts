@@ -5,7 +5,7 @@ export const PRIVACY_NOTICE: Translations = {
   en: `## What we collect
 
 - **Your account:** e-mail address, name, phone number, language, and the model of each signed-in device.
-- **Your investments:** holdings, shareholder registrations and payments that official sources report to the exchange.
+- **Your investments:** holdings and changes in them, shareholder registrations and payments that official sources report to the exchange.
 - **What you do here:** follows, shortcuts, price alerts, learning progress, event registrations and requests.
 
 A visitor has no account. Your demo trading, and the income that you type for the tax estimate, never leave your phone.
@@ -26,7 +26,7 @@ A sign-in lasts up to 30 days, and notifications are kept for 90. The rest is ke
 
 - **See it:** Download my data, under Privacy and security.
 - **Correct it:** edit your profile, or write to Support.
-- **Withdraw consent:** at the foot of My Wealth.
+- **Revoke consent:** at the foot of My Wealth.
 - **Delete it:** Request data deletion, in More. We then keep only a one-way code of your member ID, so that your data is not imported again.
 
 For any question about your data, write to Support.`,
@@ -34,7 +34,7 @@ For any question about your data, write to Support.`,
   th: `## ข้อมูลที่เราเก็บ
 
 - **บัญชีของคุณ** ได้แก่ อีเมล ชื่อ หมายเลขโทรศัพท์ ภาษา และรุ่นของอุปกรณ์ที่เข้าสู่ระบบ
-- **การลงทุนของคุณ** ได้แก่ หลักทรัพย์ที่ถือครอง ทะเบียนผู้ถือหุ้น และสิทธิประโยชน์ที่แหล่งข้อมูลทางการรายงานต่อตลาดหลักทรัพย์
+- **การลงทุนของคุณ** ได้แก่ หลักทรัพย์ที่ถือครองและการเปลี่ยนแปลง ทะเบียนผู้ถือหุ้น และสิทธิประโยชน์ที่แหล่งข้อมูลทางการรายงานต่อตลาดหลักทรัพย์
 - **การใช้งานของคุณ** ได้แก่ รายการที่ติดตาม เมนูลัด การเตือนราคา ความคืบหน้าการเรียน การลงทะเบียนกิจกรรม และคำขอ
 
 ผู้เยี่ยมชมไม่มีบัญชี ข้อมูลซื้อขายจำลองและเงินได้ที่กรอกเพื่อประมาณภาษีจะไม่ถูกส่งออกจากเครื่องของคุณ
@@ -53,10 +53,10 @@ For any question about your data, write to Support.`,
 
 ## สิทธิของคุณ
 
-- **ขอดูข้อมูล** ได้ที่ ดาวน์โหลดข้อมูลของฉัน ในหน้าความเป็นส่วนตัวและความปลอดภัย
+- **ขอดูข้อมูล** ได้ที่ ดาวน์โหลดข้อมูลของฉัน ในหน้าข้อมูลและความปลอดภัย
 - **แก้ไขข้อมูล** ได้ที่โปรไฟล์ หรือติดต่อเจ้าหน้าที่
 - **ถอนความยินยอม** ได้ที่ด้านล่างของหน้าพอร์ตของฉัน
-- **ขอลบข้อมูล** ได้ในเมนูเพิ่มเติม เราจะเก็บเพียงรหัสทางเดียวของรหัสสมาชิก เพื่อไม่ให้ข้อมูลของคุณถูกนำเข้าอีก
+- **ขอลบข้อมูล** ได้ในเมนูเพิ่มเติม เราจะเก็บเพียงรหัสสมาชิกในรูปแบบที่แปลงกลับไม่ได้ เพื่อไม่ให้ข้อมูลของคุณถูกนำเข้าอีก
 
 หากมีคำถามเกี่ยวกับข้อมูลของคุณ โปรดติดต่อเจ้าหน้าที่`,
 };

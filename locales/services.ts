@@ -38,7 +38,7 @@ export const servicesMessages = {
       summary: { en: 'Trade and invest with our partners', th: 'ซื้อขายและลงทุนผ่านพันธมิตร' },
     },
     dividendYield: {
-      name: { en: 'Dividend yield', th: 'อัตราปันผล' },
+      name: { en: 'Dividend yield', th: 'ผลตอบแทนปันผล' },
       summary: { en: 'What a dividend earns at a price', th: 'คำนวณอัตราเงินปันผลตอบแทน' },
     },
     averageCost: {
@@ -73,7 +73,7 @@ export const servicesMessages = {
     },
     register: { en: 'Register', th: 'ลงทะเบียน' },
     finishRegistering: { en: 'Register for {{title}}', th: 'ลงทะเบียน {{title}}' },
-    notCancellable: { en: 'No cancellations', th: 'ยกเลิกภายหลังไม่ได้' },
+    notCancellable: { en: 'Cannot be cancelled', th: 'ยกเลิกภายหลังไม่ได้' },
     ended: { en: 'Ended', th: 'จบกิจกรรมแล้ว' },
     seatConfirmed: { en: 'Your seat is confirmed.', th: 'ยืนยันที่นั่งของคุณแล้ว' },
     fullTitle: { en: 'This event is full', th: 'ที่นั่งเต็มแล้ว' },

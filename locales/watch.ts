@@ -38,7 +38,7 @@ export const watchMessages = {
     markDone: { en: 'Mark as done', th: 'บันทึกว่าจบแล้ว' },
     done: { en: 'Completed', th: 'จบแล้ว' },
     lessons: { en: 'Lessons', th: 'บทเรียน' },
-    currentLesson: { en: 'Current', th: 'บทนี้' },
+    currentLesson: { en: 'Current', th: 'เปิดอยู่' },
     lessonProgress: { en: '{{doneCount}} of {{lessonCount}} lessons', th: '{{doneCount}} จาก {{lessonCount}} บท' },
     percentWatched: { en: '{{percent}}% watched', th: 'ดูแล้ว {{percent}}%' },
   },

@@ -27,7 +27,7 @@ test.each([
 
 test('a later follow does not repeat a delivered reminder', () => {
   const plan = planDayBefore('10:00', ['AAA', 'BBB'], planDayBefore('07:00', ['AAA']));
-  expect(plan.notifications).toMatchObject([{ body: 'BBB XD on 3 Mar' }]);
+  expect(plan.notifications).toMatchObject([{ body: 'BBB XD on 3 Mar (buy by 2 Mar)' }]);
 });
 
 test('following again does not repeat a delivered reminder', () => {

@@ -66,7 +66,7 @@ export default function PriceChart({ history, range, priorClose, isOnHero }: Pri
           {formatAmount(scrubbedPoint.close)} · {formatPointTime(scrubbedPoint)}
         </Text>
       ) : (
-        <Row isSpread>
+        <Row isSpread isWrapping>
           <Caption color={textColor}>{rangeName}</Caption>
           <Caption color={textColor}>
             {extremes.low} – {extremes.high}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import Caption from '@/components/ui/Caption';
 import Chip from '@/components/ui/Chip';
+import { useGridColumnCount } from '@/components/ui/Grid';
 import Row from '@/components/ui/Row';
 import Skeleton from '@/components/ui/Skeleton';
 import Text from '@/components/ui/Text';
@@ -31,6 +32,7 @@ function PriceRow({ security, quote, rank, subtitle, onPress }: PriceRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
+  const isStacked = useGridColumnCount() === 1;
   const signs = quote?.signs ?? security.signs;
 
   return (
@@ -40,7 +42,7 @@ function PriceRow({ security, quote, rank, subtitle, onPress }: PriceRowProps) {
           {rank}
         </Text>
       )}
-      <View style={styles.identity}>
+      <View style={[styles.identity, isStacked && styles.stacked]}>
         <Row gap="xs" isWrapping>
           <Text variant="heading">{security.symbol}</Text>
           {signs.map((sign) => (
@@ -81,5 +83,6 @@ const useStyles = makeStyles(({ space }) => ({
   },
   rank: { minWidth: space.gutter },
   identity: { flex: 1, minWidth: '30%' },
+  stacked: { minWidth: '80%' },
   figures: { alignItems: 'flex-end', marginLeft: 'auto' },
 }));

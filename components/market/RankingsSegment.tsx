@@ -28,7 +28,7 @@ export default function RankingsSegment() {
   function describeMetric({ metric, valueEstimated }: TopRank): string | undefined {
     if (category === 'volume') return t('units.shares', { amount: formatInteger(metric) });
     if (category === 'value')
-      return t('units.millionBaht', { amount: (valueEstimated ? '~' : '') + formatMillions(metric) });
+      return t('units.millionBaht', { amount: (valueEstimated ? '≈' : '') + formatMillions(metric) });
     return undefined;
   }
 

@@ -2,7 +2,6 @@ import Feather from '@expo/vector-icons/Feather';
 import { Button as GluestackButton } from '@gluestack-ui/themed';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { DISABLED_OPACITY } from '@/constants/theme';
 import { makeStyles } from '@/utils/makeStyles';
 import { useTheme } from '@/utils/themeContext';
 
@@ -32,7 +31,7 @@ export default function Button({
 }: ButtonProps) {
   const { colors, size } = useTheme();
   const styles = useStyles();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'secondaryText' : LABEL_COLORS[variant];
   return (
     <GluestackButton
       onPress={() => onPress()}
@@ -42,7 +41,7 @@ export default function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        isDisabled && styles.disabled,
+        isDisabled && variant !== 'text' && styles.disabled,
       ])}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
@@ -71,5 +70,5 @@ const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   secondary: { backgroundColor: colors.accentTint },
   danger: { backgroundColor: colors.downTint },
   text: {},
-  disabled: { opacity: DISABLED_OPACITY },
+  disabled: { backgroundColor: colors.muted },
 }));

@@ -8,7 +8,6 @@ import Card from './Card';
 import { useGridColumnCount } from './Grid';
 import IconTile from './IconTile';
 import LargeFigure from './LargeFigure';
-import Row from './Row';
 
 interface FigureCardProps {
   icon: IconName;
@@ -22,15 +21,13 @@ export default function FigureCard({ icon, tone, label, value, unit }: FigureCar
   const columnCount = useGridColumnCount();
   return (
     <Card style={styles.card}>
-      <Row isSpread>
-        <IconTile icon={icon} tone={tone} />
-        {unit !== undefined && <Caption align="right">{unit}</Caption>}
-      </Row>
+      <IconTile icon={icon} tone={tone} />
       <View accessible>
         <Caption>{label}</Caption>
         <LargeFigure variant="title" columnCount={columnCount}>
           {value}
         </LargeFigure>
+        {unit !== undefined && <Caption>{unit}</Caption>}
       </View>
     </Card>
   );

@@ -20,7 +20,7 @@ const MIN_TEXT_WIDTH = 72;
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Limits the title and subtitle to this many lines each. */
+  /** Limits the title and subtitle to this many lines each, or more if text is enlarged. */
   lineLimit?: number;
   icon?: IconName;
   tone?: Tone;
@@ -48,14 +48,15 @@ export default function ListRow({
   const { colors, size } = useTheme();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const lineCount = lineLimit && Math.ceil(lineLimit * fontScale);
   const content = (
     <Row gap="md" isWrapping={Boolean(trailing)} style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={[styles.text, Boolean(trailing) && { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text variant="bodyStrong" numberOfLines={lineLimit}>
+        <Text variant="bodyStrong" numberOfLines={lineCount}>
           {title}
         </Text>
-        {Boolean(subtitle) && <Caption numberOfLines={lineLimit}>{subtitle}</Caption>}
+        {Boolean(subtitle) && <Caption numberOfLines={lineCount}>{subtitle}</Caption>}
         {Boolean(children) && <View style={styles.details}>{children}</View>}
       </View>
       {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}

@@ -42,7 +42,7 @@ const useStyles = makeStyles(({ colors, space, type }) => {
   const heading = { ...text, borderBottomWidth: 0, marginTop: space.card, marginBottom: space.xs, paddingBottom: 0 };
   return {
     text,
-    li: text,
+    li: { ...text, paddingBottom: space.xs },
     em: text,
     strikethrough: text,
     strong: { ...text, fontFamily: type.heading.fontFamily },

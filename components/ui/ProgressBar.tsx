@@ -25,7 +25,7 @@ export default function ProgressBar({ fraction, label }: ProgressBarProps) {
           borderWidth={0}
           animated={false}
           color={colors.accent}
-          unfilledColor={colors.hairline}
+          unfilledColor={colors.muted}
         />
       </Column>
       <Caption>{label}</Caption>

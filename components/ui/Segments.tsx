@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { makeStyles } from '@/utils/makeStyles';
+import { useTheme } from '@/utils/themeContext';
 
 import type { ChoiceProps } from './choiceProps';
 import Pill from './Pill';
@@ -11,7 +12,7 @@ interface SegmentsProps<Value> extends ChoiceProps<Value> {
   isSubtle?: boolean;
 }
 
-/** Scrolling pills. The row extends through the enclosing gutter to the edges of the screen. */
+/** Pills that scroll through the enclosing gutter to the edges of the screen, or wrap if the app is a centred column. */
 export default function Segments<Value extends string | number>({
   label,
   values,
@@ -22,6 +23,7 @@ export default function Segments<Value extends string | number>({
 }: SegmentsProps<Value>) {
   const styles = useStyles();
   const contentWidth = useContentWidth();
+  const isCentered = useWindowDimensions().width > useTheme().size.maxContentWidth;
   const scrollView = useRef<ScrollView>(null);
   const [centersByValue, setCentersByValue] = useState<Partial<Record<Value, number>>>({});
   const selectedCenter = centersByValue[selected];
@@ -45,7 +47,11 @@ export default function Segments<Value extends string | number>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
     >
-      <View role="tablist" aria-label={label} style={styles.pills}>
+      <View
+        role="tablist"
+        aria-label={label}
+        style={[styles.pills, isCentered && { flexWrap: 'wrap', width: contentWidth }]}
+      >
         {values.map((value) => (
           <Pill
             key={value}
@@ -64,5 +70,5 @@ export default function Segments<Value extends string | number>({
 
 const useStyles = makeStyles(({ space }) => ({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
-  pills: { flexDirection: 'row', gap: space.sm, marginHorizontal: space.gutter },
+  pills: { flexDirection: 'row', columnGap: space.sm, marginHorizontal: space.gutter },
 }));

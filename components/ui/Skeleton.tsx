@@ -24,7 +24,7 @@ export default function Skeleton({ width = '100%', height }: SkeletonProps) {
         width,
         height,
         borderRadius: Math.min(radius.card, height / 4),
-        backgroundColor: colors.skeleton,
+        backgroundColor: colors.muted,
       }}
     />
   );

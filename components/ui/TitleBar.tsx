@@ -34,6 +34,6 @@ export default function TitleBar({ title, leading, trailing }: TitleBarProps) {
 const useStyles = makeStyles(({ size, space }) => ({
   bar: { paddingHorizontal: space.gutter - 2, paddingVertical: space.sm },
   side: { flex: 1, flexDirection: 'row', minWidth: size.touchTarget, minHeight: size.touchTarget },
-  buttons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', gap: space.xs },
   trailing: { justifyContent: 'flex-end' },
 }));

@@ -4,12 +4,12 @@ export const EX_DATE_ARTICLE = {
 ## Three dates to know
 
 1. **Last day to buy:** the trading day before XD.
-2. **XD date:** buyers no longer get the dividend. You may sell and still receive it.
-3. **Payment date:** the money reaches your bank, less 10% tax.
+2. **Ex-date (XD):** buyers no longer get the dividend. You may sell and still receive it.
+3. **Pay date:** the money reaches your bank, less 10% tax.
 
 ## Why the price falls
 
-On the XD date a share usually opens lower by about the dividend, because that cash is leaving the company.
+On the ex-date a share usually opens lower by about the dividend, because that cash is leaving the company.
 
 > Buying the day before XD and selling the day after is not free money.
 

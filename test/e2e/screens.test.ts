@@ -63,3 +63,15 @@ test('Back leads to a tab from every deep link', async ({ page }) => {
     await expect(page.getByRole('tab', { name: 'Service' }), path).toBeVisible();
   }
 });
+
+test.describe('in Thai', () => {
+  test.use({ locale: 'th-TH' });
+
+  test('stacked marks in a title are not clipped', async ({ page }) => {
+    await openScreen(page, SCREEN_PATHS.demo);
+    const captureTitleBar = () => page.screenshot({ clip: { x: 100, y: 0, width: 190, height: 60 } });
+    const clippedPicture = await captureTitleBar();
+    await page.addStyleTag({ content: '[role="heading"] { overflow: visible !important }' });
+    expect((await captureTitleBar()).equals(clippedPicture)).toBe(true);
+  });
+});

@@ -19,7 +19,7 @@ test.beforeEach(({ backend }) => seedMarket(backend));
 test('an event within 24 hours says that a seat cannot be cancelled', async ({ page, backend }) => {
   await seedEvent(backend, { hoursUntilStart: 12 });
   await page.goto('/events');
-  await expectText(page, 'No cancellations');
+  await expectText(page, 'Cannot be cancelled');
 });
 
 test('a registration can be made and cancelled', async ({ page, backend, member }) => {

@@ -57,13 +57,29 @@ export default function CalendarPanel({ initialDate, startsWithWatchlist = false
   const nextMarkedDate = filteredActions.find((action) => action.exDate >= startDate)?.exDate;
   const selectedDate = chosenDate && getMonthStart(chosenDate) === month ? chosenDate : (nextMarkedDate ?? startDate);
 
+  function clearFilters(): void {
+    setTypeFilter('all');
+    setIsWatchlistOnly(false);
+  }
+
   return (
     <LongList
       query={mapResource(monthActions, () => actionsByDate.get(selectedDate) ?? [])}
       getKey={(action) => action.id}
       renderItem={(action) => <ActionRow action={action} isLinked />}
       skeleton={<ListSkeleton rowCount={2} />}
-      empty={<EmptyState icon="calendar" message={t('calendar.noActions')} />}
+      empty={
+        typeFilter !== 'all' || isWatchlistOnly ? (
+          <EmptyState
+            icon="calendar"
+            message={t('calendar.noMatches')}
+            actionLabel={t('common.showAll')}
+            onAction={clearFilters}
+          />
+        ) : (
+          <EmptyState icon="calendar" message={t('calendar.noActions')} />
+        )
+      }
       header={
         <>
           <Column gap="xs">
@@ -84,15 +100,15 @@ export default function CalendarPanel({ initialDate, startsWithWatchlist = false
                 onPress={() => guardMember(() => setIsWatchlistOnly(!isWatchlistOnly))}
               />
             </Row>
-            <MonthGrid
-              month={month}
-              today={today}
-              selectedDate={selectedDate}
-              actionsByDate={actionsByDate}
-              onSelectDate={setChosenDate}
-              onChangeMonth={setMonth}
-            />
           </Column>
+          <MonthGrid
+            month={month}
+            today={today}
+            selectedDate={selectedDate}
+            actionsByDate={actionsByDate}
+            onSelectDate={setChosenDate}
+            onChangeMonth={setMonth}
+          />
           <GroupHeading title={formatDatePattern(selectedDate, 'EEEE d MMMM yyyy', language)} />
         </>
       }

@@ -55,10 +55,10 @@ export default function DayCell({ date, actions, isSelected, isToday, onSelect }
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  cell: { alignItems: 'center', alignSelf: 'stretch', minWidth: 0, gap: 2 },
+  cell: { alignItems: 'center', alignSelf: 'stretch', minWidth: 0, gap: 1 },
   day: {
-    minWidth: 32,
-    minHeight: 32,
+    minWidth: 28,
+    minHeight: 28,
     borderRadius: radius.circle,
     alignItems: 'center',
     justifyContent: 'center',
@@ -66,6 +66,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   },
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
-  dots: { flexDirection: 'row', gap: 2, height: 5 },
-  dot: { width: 5, height: 5, borderRadius: radius.circle },
+  dots: { flexDirection: 'row', gap: 2, height: 6 },
+  dot: { width: 6, height: 6, borderRadius: radius.circle },
 }));

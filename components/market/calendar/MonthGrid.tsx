@@ -78,7 +78,7 @@ export default function MonthGrid({
         hideExtraDays
         customHeader={WeekdayHeader}
         dayComponent={renderDay}
-        theme={{ calendarBackground: colors.card, weekVerticalMargin: 0 }}
+        theme={{ calendarBackground: colors.card, weekVerticalMargin: 2 }}
       />
     </Card>
   );

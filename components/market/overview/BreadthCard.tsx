@@ -42,7 +42,7 @@ export default function BreadthCard({ stat }: BreadthCardProps) {
             <Text variant="title" tone={tone}>
               {formatInteger(stat[key])}
             </Text>
-            <Caption>{t(`market.${key}`)}</Caption>
+            <Caption maxFontSizeMultiplier={1.5}>{t(`market.${key}`)}</Caption>
           </View>
         ))}
       </Row>

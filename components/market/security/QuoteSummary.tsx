@@ -41,7 +41,8 @@ export default function QuoteSummary({ security, quote }: QuoteSummaryProps) {
           title={`${sign} · ${t(`security.signs.${sign}`)}`}
         />
       ))}
-      <CurrentAlerts symbol={security.symbol} />
+      {/* A halt sign says what the alert would, and the alert is also among the company's news. */}
+      {!signs.some(isHaltSign) && <CurrentAlerts symbol={security.symbol} />}
     </>
   );
 }

@@ -69,6 +69,14 @@ export default function MonthlyBars({ year, entriesByMonth }: MonthlyBarsProps) 
             </Column>
           ))}
       </Row>
+      <Row gap="card" isWrapping style={styles.legend}>
+        {(['paid', 'estimate'] as const).map((status) => (
+          <Row key={status} gap="xs">
+            <View style={[styles.swatch, status === 'paid' && styles.paid]} />
+            <Caption color="onHero">{t(`income.statuses.${status}`)}</Caption>
+          </Row>
+        ))}
+      </Row>
     </View>
   );
 }
@@ -91,7 +99,16 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.onHero,
     borderTopLeftRadius: space.xs,
     borderTopRightRadius: space.xs,
-    backgroundColor: colors.heroOverlay,
+    backgroundColor: colors.heroEnd,
+  },
+  legend: { marginTop: space.xs },
+  swatch: {
+    width: space.md,
+    height: space.md,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: colors.onHero,
+    backgroundColor: colors.heroEnd,
   },
   paid: { backgroundColor: colors.onHero },
 }));

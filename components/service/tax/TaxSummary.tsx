@@ -18,6 +18,7 @@ import FigureCard from '@/components/ui/FigureCard';
 import FigureRow from '@/components/ui/FigureRow';
 import Grid from '@/components/ui/Grid';
 import RowGroup from '@/components/ui/RowGroup';
+import Section from '@/components/ui/Section';
 import { useAmountMask, useLanguage } from '@/hooks/useSettings';
 import { describeUnknownRate } from '@/utils/taxReport';
 
@@ -58,21 +59,23 @@ export default function TaxSummary({ payments }: TaxSummaryProps) {
         </Grid>
       </Column>
       <DeclarationEstimate dividends={summary.total} />
-      <RowGroup title={t('tax.bySecurity')}>
-        {summary.securities.map(({ symbol, gross, taxWithheld, taxCredit, hasUnknownRate }) => (
-          <FigureRow
-            key={symbol}
-            title={symbol}
-            value={formatFigure(gross)}
-            lines={[
-              { label: t('tax.withheld'), value: formatFigure(taxWithheld) },
-              { label: t('tax.credit'), value: formatFigure(taxCredit) },
-            ]}
-          >
-            {hasUnknownRate && <Chip tone="warning" icon="warning" label={describeUnknownRate(taxCredit, t)} />}
-          </FigureRow>
-        ))}
-      </RowGroup>
+      <Section title={t('tax.bySecurity')}>
+        <RowGroup>
+          {summary.securities.map(({ symbol, gross, taxWithheld, taxCredit, hasUnknownRate }) => (
+            <FigureRow
+              key={symbol}
+              title={symbol}
+              value={formatFigure(gross)}
+              lines={[
+                { label: t('tax.withheld'), value: formatFigure(taxWithheld) },
+                { label: t('tax.credit'), value: formatFigure(taxCredit) },
+              ]}
+            >
+              {hasUnknownRate && <Chip tone="warning" icon="warning" label={describeUnknownRate(taxCredit, t)} />}
+            </FigureRow>
+          ))}
+        </RowGroup>
+      </Section>
       <TaxExportButtons summary={summary} />
       <Caption>{t('tax.disclaimer', { year: formatYear(TAX_RULES.year, language) })}</Caption>
     </>

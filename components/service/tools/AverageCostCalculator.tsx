@@ -71,6 +71,7 @@ export default function AverageCostCalculator() {
             />
             <NumberField
               label={t('tools.sharePrice')}
+              unit={t('units.baht')}
               value={priceText}
               onChangeText={(text) => updateDraft(id, { priceText: text })}
             />

@@ -23,6 +23,7 @@ export default function HoldingDetail({ holding, portfolioTotal }: HoldingDetail
   const { t } = useTranslation();
   const language = useLanguage();
   const maskAmount = useAmountMask();
+  const isEquity = holding.assetClass === 'equity';
   const marketValue = new Big(holding.marketValue);
   const portfolioShare = portfolioTotal > 0 ? marketValue.times(100).div(portfolioTotal) : null;
 
@@ -33,9 +34,12 @@ export default function HoldingDetail({ holding, portfolioTotal }: HoldingDetail
       </AmountHero>
       <RowGroup>
         <DetailRow label={t('wealth.assetClass')} value={t(`wealth.assetClasses.${holding.assetClass}`)} />
-        <DetailRow label={t('wealth.units')} value={maskAmount(formatExact(holding.units))} />
         <DetailRow
-          label={t('wealth.unitValue')}
+          label={t(isEquity ? 'tools.shareCount' : 'wealth.units')}
+          value={maskAmount(formatExact(holding.units))}
+        />
+        <DetailRow
+          label={t(isEquity ? 'wealth.shareValue' : 'wealth.unitValue')}
           value={maskAmount(formatDecimal(marketValue.div(holding.units), holding.assetClass === 'taxFund' ? 4 : 2))}
         />
         <DetailRow label={t('wealth.portfolioShare')} value={formatPercent(portfolioShare)} />

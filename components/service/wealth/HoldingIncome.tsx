@@ -18,7 +18,7 @@ export default function HoldingIncome({ symbol }: HoldingIncomeProps) {
   if (entries.length === 0) return null;
 
   return (
-    <Section title={t('income.ofHolding')} onAction={() => router.push('/income')}>
+    <Section title={t('income.ofSecurity', { symbol })} onAction={() => router.push('/income')}>
       <RowGroup>
         {entries
           .slice(-PREVIEW_COUNT)

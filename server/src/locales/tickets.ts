@@ -6,7 +6,7 @@ import type { MemberMail } from '../mail/mailQueue';
 export const replyNoticeTitle = { th: 'เจ้าหน้าที่ตอบกลับแล้ว', en: 'We have replied' };
 
 export function describeReply(reference: string): Translations {
-  return { th: `แตะเพื่ออ่านคำตอบของคำขอ ${reference}`, en: `Tap to read our reply to request ${reference}.` };
+  return { th: `คำขอ ${reference}: แตะเพื่ออ่านคำตอบ`, en: `Request ${reference}: tap to read our reply.` };
 }
 
 const HOLDER_REQUEST_NAMES: Record<HolderRequestType, Translations> = {
