@@ -52,7 +52,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm - 2,
-    paddingHorizontal: space.card - 2,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm - 2,
     borderRadius: radius.chip,
     borderWidth: 1,

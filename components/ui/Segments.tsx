@@ -50,7 +50,7 @@ export default function Segments<Value extends string | number>({
       <View
         role="tablist"
         aria-label={label}
-        style={[styles.pills, isCentered && { flexWrap: 'wrap', width: contentWidth }]}
+        style={[styles.pills, isCentered && [styles.wrapping, { width: contentWidth }]]}
       >
         {values.map((value) => (
           <Pill
@@ -71,4 +71,5 @@ export default function Segments<Value extends string | number>({
 const useStyles = makeStyles(({ space }) => ({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
   pills: { flexDirection: 'row', columnGap: space.sm, marginHorizontal: space.gutter },
+  wrapping: { flexWrap: 'wrap', columnGap: space.xs },
 }));
