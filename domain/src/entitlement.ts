@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { type CalendarDate, getBangkokDate } from './bangkokTime';
 import { isSplit } from './corporateActions';
-import { sumDecimals } from './decimal';
+import { type DecimalInput, sumDecimals } from './decimal';
 import { groupBy } from './groupBy';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { Holding } from './schemas/wealth';
@@ -17,12 +17,14 @@ export interface Entitlement {
   isPresumed: boolean;
 }
 
-/** Converts the units of `change` to shares of `date`, which may be before or after its `asOf`. */
-function convertUnits(change: UnitChange, splits: readonly Split[], date: CalendarDate): Big {
-  const changeDate = getBangkokDate(change.asOf);
+type DatedChange = UnitChange & { date: CalendarDate };
+
+/** Converts the units of `change` to shares of `date`, which may be before or after its own. */
+function convertUnits(change: DatedChange, splits: readonly Split[] | undefined, date: CalendarDate): DecimalInput {
+  if (!splits) return change.units;
   return new Big(change.units)
-    .times(getCumulativeSplitFactor(splits, changeDate, date))
-    .div(getCumulativeSplitFactor(splits, date, changeDate));
+    .times(getCumulativeSplitFactor(splits, change.date, date))
+    .div(getCumulativeSplitFactor(splits, date, change.date));
 }
 
 /** Returns a function that counts the units on which an action is owed. `changes` must be in chronological order. */
@@ -30,17 +32,18 @@ export function createEntitlementCounter(
   changes: readonly UnitChange[],
   actions: readonly CorporateAction[],
 ): (action: CorporateAction) => Entitlement {
+  const datedChanges = changes.map((change) => ({ ...change, date: getBangkokDate(change.asOf) }));
   const changesBySource = groupBy(changes, (change) => change.source);
-  const changesBySymbol = groupBy(changes, (change) => change.symbol);
+  const changesBySymbol = groupBy(datedChanges, (change) => change.symbol);
   const splitsBySymbol = groupBy(actions.filter(isSplit), (split) => split.symbol);
   const isInFirstReport = ({ source, asOf }: UnitChange): boolean => changesBySource.get(source)?.[0]?.asOf === asOf;
 
   return ({ symbol, exDate }) => {
     const symbolChanges = changesBySymbol.get(symbol) ?? [];
-    const earlierChanges = symbolChanges.filter((change) => getBangkokDate(change.asOf) < exDate);
+    const earlierChanges = symbolChanges.filter((change) => change.date < exDate);
     const latestChangeBySource = new Map(earlierChanges.map((change) => [change.source, change]));
-    const sumUnits = (summedChanges: UnitChange[]): Big =>
-      sumDecimals(summedChanges.map((change) => convertUnits(change, splitsBySymbol.get(symbol) ?? [], exDate)));
+    const sumUnits = (summedChanges: DatedChange[]): Big =>
+      sumDecimals(summedChanges.map((change) => convertUnits(change, splitsBySymbol.get(symbol), exDate)));
 
     return earlierChanges.length > 0
       ? { units: sumUnits([...latestChangeBySource.values()]), isPresumed: false }

@@ -14,10 +14,11 @@ export async function withdrawMembers(
   records: Indexed<MemberRecord>[],
 ): Promise<number> {
   const { rows: members } = await sql<{ index: number; memberId: string; userId: string | null; hasRecords: boolean }>`
-    SELECT index, member_id, users.id AS user_id, member_id IN (
-      SELECT member_id FROM holding_snapshots UNION SELECT member_id FROM benefit_payments
-      UNION SELECT member_id FROM holder_registrations UNION SELECT member_id FROM tickets WHERE type <> 'support'
-    ) IS TRUE AS has_records
+    SELECT index, member_id, users.id AS user_id,
+      EXISTS (SELECT FROM holding_snapshots WHERE member_id = "memberId")
+        OR EXISTS (SELECT FROM benefit_payments WHERE member_id = "memberId")
+        OR EXISTS (SELECT FROM holder_registrations WHERE member_id = "memberId")
+        OR EXISTS (SELECT FROM tickets WHERE member_id = "memberId" AND type <> 'support') AS has_records
     FROM ${createRecordset(records, { index: 'integer', memberId: 'text', email: 'text' })}
     JOIN members USING (email) LEFT JOIN users USING (email)
     WHERE member_id = "memberId"`.execute(transaction);
