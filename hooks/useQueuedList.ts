@@ -52,3 +52,7 @@ export function useSubmitFollow(): (change: PendingChange) => void {
     if (bringsNotifications && !change.isRemoval) askForNotifications();
   };
 }
+
+export function useHasUnsentChanges(): boolean {
+  return useStore(useServices().stores.followQueue, (state) => state.changes.length > 0);
+}

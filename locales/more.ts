@@ -40,6 +40,10 @@ export const moreMessages = {
     appLock: { en: 'App lock', th: 'ล็อกแอป' },
     appLockHint: { en: 'Unlock with your face, fingerprint or passcode', th: 'ปลดล็อกด้วยใบหน้า ลายนิ้วมือ หรือรหัสของเครื่อง' },
     lockUnavailable: { en: 'Set a passcode on this phone first.', th: 'กรุณาตั้งรหัสล็อกหน้าจอของเครื่องก่อน' },
+    signOutLosesChanges: {
+      en: 'Signing out now loses follows and progress that are not saved yet.',
+      th: 'หากออกจากระบบตอนนี้ การติดตามและความคืบหน้าที่ยังไม่ได้บันทึกจะสูญหาย',
+    },
     lockedTitle: { en: 'Tonkla is locked', th: 'ต้นกล้าถูกล็อกอยู่' },
     lockedMessage: { en: 'Confirm that it is you to continue.', th: 'ยืนยันตัวตนเพื่อใช้งานต่อ' },
     unlock: { en: 'Unlock', th: 'ปลดล็อก' },

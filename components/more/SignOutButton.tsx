@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import Button from '@/components/ui/Button';
 import Confirmation from '@/components/ui/Confirmation';
 import { useSignOut } from '@/hooks/useAuthFlow';
+import { useHasUnsentChanges } from '@/hooks/useQueuedList';
 import { useIsMember } from '@/hooks/useSession';
-import { useServices } from '@/services/context';
 
 export default function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const hasUnsentChanges = useStore(useServices().stores.followQueue, (state) => state.changes.length > 0);
+  const hasUnsentChanges = useHasUnsentChanges();
   if (!useIsMember()) return null;
   return (
     <Confirmation

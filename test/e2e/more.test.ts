@@ -93,6 +93,23 @@ test.describe('notifications', () => {
     await expect.poll(() => member.callApi('GET', '/me/notifications/unread')).toEqual({ unreadCount: 0 });
   });
 
+  test('one that is opened from the system becomes read', async ({ page, backend, member }) => {
+    await page.addInitScript(() => {
+      window.Notification = class extends Notification {
+        constructor(...parameters) {
+          super(...parameters);
+          window.shownNotification = this;
+        }
+      };
+    });
+    await Promise.all([page.waitForResponse('**/me/push-token'), page.goto('/me')]);
+    await setAppVisibility(page, 'hidden');
+    await backend.putRecords('news', [{ id: '1', kind: 'alert', title: 'Halt', publishedAt: getInstantFromNow(0) }]);
+    await page.waitForFunction(() => window.shownNotification);
+    await page.evaluate(() => window.shownNotification.onclick());
+    await expect.poll(() => member.callApi('GET', '/me/notifications/unread')).toEqual({ unreadCount: 0 });
+  });
+
   test('a toggle is saved', async ({ page, member }) => {
     await page.goto('/more/notification-settings');
     await findSwitch(page, 'Ex-date reminders').click();

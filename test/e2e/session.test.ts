@@ -258,3 +258,16 @@ test('a support message survives an expiry', async ({ page, backend, member }) =
   await expect(findButton(page, 'Send')).toBeVisible();
   await expect(page.getByLabel('Message', { exact: true })).toHaveValue('My fund is not listed');
 });
+
+test("another member does not see a form's text from before an expiry", async ({ page, backend, member }) => {
+  await page.goto('/support/new');
+  await fillField(page, 'Subject', 'Private matter');
+  await fillField(page, 'Message', member.email);
+  await endBrowserSessions(backend);
+  await tapButton(page, 'Send');
+  await signInByMail(page, backend, 'second@example.com');
+  await openTab(page, 'More');
+  await tapButton(page, 'Support');
+  await tapButton(page, 'Write to us');
+  await expect(page.getByLabel('Subject')).toHaveValue('');
+});

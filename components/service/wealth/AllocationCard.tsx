@@ -38,6 +38,7 @@ export default function AllocationCard({ holdings }: AllocationCardProps) {
     label: t(`wealth.assetClasses.${assetClass}`),
     color: colors[CLASS_COLORS[assetClass]],
     share: formatPercent(percentage),
+    count: holdings.filter((holding) => holding.assetClass === assetClass).length,
     value,
   }));
 
@@ -54,13 +55,13 @@ export default function AllocationCard({ holdings }: AllocationCardProps) {
           <Caption allowFontScaling={false}>{t('wealth.holdingUnit', { count: holdings.length })}</Caption>
         </View>
       </View>
-      {slices.map(({ label, color, share, value }) => (
+      {slices.map(({ label, color, share, count, value }) => (
         <FigureRow
           key={label}
           leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
           title={label}
           value={maskAmount(formatBaht(value))}
-          lines={[{ label: t('wealth.portfolioShare'), value: share }]}
+          lines={[{ label: `${formatInteger(count)} ${t('wealth.holdingUnit', { count })}`, value: share }]}
         />
       ))}
     </RowGroup>
