@@ -53,6 +53,7 @@ export const commonMessages = {
     crashTitle: { en: 'Something went wrong', th: 'เกิดข้อผิดพลาด' },
     crashMessage: { en: 'This screen could not be shown. Your data is safe.', th: 'แสดงหน้านี้ไม่ได้ ข้อมูลของคุณยังปลอดภัย' },
     pageNotFound: { en: 'This page does not exist.', th: 'ไม่พบหน้านี้' },
+    goBack: { en: 'Go back', th: 'กลับไปหน้าก่อน' },
     goHome: { en: 'Go to the start', th: 'กลับหน้าแรก' },
   },
   units: {

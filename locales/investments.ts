@@ -85,6 +85,10 @@ export const investmentsMessages = {
       dividend: { en: 'Dividend', th: 'เงินปันผล' },
       interest: { en: 'Interest', th: 'ดอกเบี้ย' },
     },
+    alreadyOpen: {
+      en: 'Your earlier request {{reference}} is still open.',
+      th: 'คำขอ {{reference}} ที่ส่งไว้ยังอยู่ระหว่างดำเนินการ',
+    },
     newRequest: { en: 'New request', th: 'ส่งคำขอใหม่' },
     invalidPostcode: { en: 'Enter the 5 digits of the postcode.', th: 'กรุณากรอกรหัสไปรษณีย์ 5 หลัก' },
     invalidAccountNumber: {
@@ -124,7 +128,7 @@ export const investmentsMessages = {
     byPayment: { en: 'By payment', th: 'แยกตามรายการจ่าย' },
     corporateRate: { en: 'Corporate tax rate', th: 'อัตราภาษีนิติบุคคล' },
     partlyUnknownRate: { en: 'Some tax rates unknown', th: 'บางรายการไม่ทราบอัตราภาษี' },
-    unknownRate: { en: 'Tax rate unknown: no credit', th: 'ไม่ทราบอัตราภาษี คำนวณเครดิตไม่ได้' },
+    unknownRate: { en: 'Tax rate unknown: no credit', th: 'ไม่ทราบอัตราภาษี จึงไม่นับเครดิต' },
     question: { en: 'Should you include dividends in your tax return?', th: 'ควรยื่นขอเครดิตภาษีหรือไม่?' },
     otherIncome: { en: 'Your other net income that year', th: 'เงินได้สุทธิอื่นของคุณในปีนั้น' },
     otherIncomeHint: {

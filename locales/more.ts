@@ -131,7 +131,7 @@ export const moreMessages = {
       th: 'เราได้รับคำขอแล้ว หมายเลขอ้างอิง {{reference}}',
     },
     history: { en: 'Your requests', th: 'คำขอของคุณ' },
-    followUp: { en: 'Write back', th: 'ตอบกลับ' },
+    followUp: { en: 'Write to Support about this', th: 'ติดต่อเจ้าหน้าที่เรื่องนี้' },
     followUpSubject: { en: 'About {{reference}}', th: 'เกี่ยวกับคำขอ {{reference}}' },
     repliedAt: { en: 'Our reply, {{time}}', th: 'ตอบเมื่อ {{time}}' },
     types: {

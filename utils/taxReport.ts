@@ -3,7 +3,7 @@ import { formatDate, formatYear } from '@tonkla/domain/dateFormat';
 import { roundDecimal } from '@tonkla/domain/decimal';
 import { TAX_RULES, type DividendTaxSummary } from '@tonkla/domain/dividendTax';
 import type { Language } from '@tonkla/domain/language';
-import { formatAmount } from '@tonkla/domain/numberFormat';
+import { formatAmount, MISSING_FIGURE } from '@tonkla/domain/numberFormat';
 import { PALETTES } from '@tonkla/domain/palette';
 import type Big from 'big.js';
 import escapeHtml from 'escape-html';
@@ -47,7 +47,7 @@ function buildPaymentTable(summary: DividendTaxSummary, t: TFunction, formats: C
   const rows = summary.payments.map(({ symbol, gross, taxWithheld, taxCredit, corporateTaxRate, payDate }) => [
     symbol,
     ...[gross, taxWithheld, taxCredit].map(formats.formatFigure),
-    corporateTaxRate === null ? '' : `${corporateTaxRate}%`,
+    corporateTaxRate === null ? MISSING_FIGURE : `${corporateTaxRate}%`,
     formats.formatPayDate(payDate),
   ]);
   return [header, ...rows];

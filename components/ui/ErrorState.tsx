@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, hasStatus } from '@/api/apiError';
 import { describeError } from '@/services/errorMessage';
-import { returnToTab } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation';
 
 import EmptyState from './EmptyState';
 
@@ -17,13 +17,7 @@ export default function ErrorState({ error, onRetry }: ErrorStateProps) {
   if (hasStatus(error, 403)) return <EmptyState icon="lock" tone="neutral" message={message} />;
   if (hasStatus(error, 404))
     return (
-      <EmptyState
-        icon="search"
-        tone="neutral"
-        message={message}
-        actionLabel={t('common.goHome')}
-        onAction={() => returnToTab('/')}
-      />
+      <EmptyState icon="search" tone="neutral" message={message} actionLabel={t('common.goBack')} onAction={goBack} />
     );
   const icon = hasErrorCode(error, 'no_response') ? 'offline' : 'warning';
   return <EmptyState icon={icon} tone="warning" message={message} actionLabel={t('common.retry')} onAction={onRetry} />;

@@ -1,6 +1,8 @@
 import { Switch } from '@gluestack-ui/themed';
+import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
+import { makeStyles } from '@/utils/makeStyles';
 import { useTheme } from '@/utils/themeContext';
 
 import ListRow from './ListRow';
@@ -17,23 +19,36 @@ interface SwitchRowProps {
 
 export default function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  const styles = useStyles();
   const thumbColors = { thumbColor: colors.onHero, activeThumbColor: colors.onHero };
-  // The whole row is the touch target, and the switch alone is what a screen reader reaches.
   return (
-    <Touchable role="none" accessible={false} tabIndex={-1} onPress={isDisabled ? undefined : () => onChange(!value)}>
-      <ListRow
-        {...rowProps}
-        trailing={
-          <Switch
-            {...thumbColors}
-            aria-label={rowProps.title}
-            value={value}
-            onToggle={onChange}
-            isDisabled={isDisabled}
-            trackColor={{ true: colors.accent, false: colors.border }}
-          />
-        }
-      />
-    </Touchable>
+    <View style={styles.row}>
+      {/* The label is a touch target too, but only the switch is a control for a screen reader. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDisabled ? undefined : () => onChange(!value)}
+        style={styles.label}
+      >
+        <ListRow {...rowProps} />
+      </Touchable>
+      {/* On iOS a switch aligns itself to the top of its parent. */}
+      <View>
+        <Switch
+          {...thumbColors}
+          aria-label={rowProps.title}
+          value={value}
+          onToggle={onChange}
+          isDisabled={isDisabled}
+          trackColor={{ true: colors.accent, false: colors.border }}
+        />
+      </View>
+    </View>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.card },
+  label: { flex: 1 },
+}));

@@ -98,7 +98,7 @@ test.describe('the dividend tax summary', () => {
       const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'ส่งออก CSV')]);
       const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
       expect(lines[0]).toMatch(/^\uFEFFหลักทรัพย์,/);
-      expect(lines[1]).toBe(`"'=1+1",100000.00,10000.00,0.00,ไม่ทราบอัตราภาษี คำนวณเครดิตไม่ได้`);
+      expect(lines[1]).toBe(`"'=1+1",100000.00,10000.00,0.00,ไม่ทราบอัตราภาษี จึงไม่นับเครดิต`);
     });
   });
 });

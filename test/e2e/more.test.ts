@@ -62,7 +62,7 @@ test.describe('the support form', () => {
     await expectText(page, /Its reference is TK-100001/);
     await backend.office.sendRequest('PUT', '/tickets/TK-100001/reply', { reply: 'Which fund?' });
     await page.goto('/support');
-    await tapButton(page, 'Write back');
+    await tapButton(page, 'Write to Support about this');
     await expect(page.getByLabel('Subject')).toHaveValue('About TK-100001');
   });
 
@@ -167,6 +167,15 @@ test.describe('the app lock', () => {
     await expect(findSwitch(page, 'App lock')).toBeChecked();
     await tapButton(page, 'Back');
     await expectText(page, member.email);
+  });
+
+  test('turning it off asks once', async ({ page }) => {
+    const prompts = [];
+    page.on('dialog', (dialog) => prompts.push(dialog.accept()));
+    await tapButton(page, 'Privacy and security');
+    await findSwitch(page, 'App lock').click();
+    await expect(findSwitch(page, 'App lock')).not.toBeChecked();
+    expect(prompts).toHaveLength(1);
   });
 
   test('hides the app after a restart', async ({ page, member }) => {

@@ -223,3 +223,20 @@ test('a registrant can still open a withdrawn event', async ({ page, backend, me
   await page.goto('/event/seminar');
   await expectText(page, 'First steps');
 });
+
+test('a request form names an earlier request that is still open', async ({ page, member }) => {
+  await member.callApi('POST', '/me/holder/requests', { type: 'paymentReissue', payment: 'AAA', reason: 'Lost' });
+  await page.goto('/holder/request?type=paymentReissue');
+  await expectText(page, 'Your earlier request TK-100001 is still open.');
+});
+
+test('a demo position can be sold whole without typing its size', async ({ page }) => {
+  await page.goto('/demo/order/AAA');
+  await fillField(page, 'Number of shares', '1,200');
+  await tapButton(page, 'Buy AAA');
+  await tapButton(page, /^AAA \S+ 1,200 shares/);
+  await chooseOption(page, 'Sell');
+  await tapButton(page, 'All my shares');
+  await tapButton(page, 'Sell AAA');
+  await expectText(page, 'Sold 1,200 AAA at 50.00');
+});

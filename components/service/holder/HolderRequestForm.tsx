@@ -1,17 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  HolderRequestSchema,
-  MAX_DETAIL_LENGTH,
   type HolderRequest,
+  HolderRequestSchema,
   type HolderRequestType,
+  MAX_DETAIL_LENGTH,
+  UNFINISHED_TICKET_STATUSES,
 } from '@tonkla/domain/schemas/tickets';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import TicketForm from '@/components/tickets/TicketForm';
 import FormField from '@/components/ui/FormField';
+import Notice from '@/components/ui/Notice';
 import { useUser } from '@/hooks/useAccount';
-import { useCreateHolderRequest } from '@/hooks/useHolder';
+import { useCreateHolderRequest, useHolderRequests } from '@/hooks/useHolder';
 
 interface HolderRequestFormProps {
   type: HolderRequestType;
@@ -32,10 +34,19 @@ export default function HolderRequestForm({ type, payment = '' }: HolderRequestF
     defaultValues: initialRequests[type],
   });
   const submission = useCreateHolderRequest();
+  const openRequest = useHolderRequests().data?.find(
+    (request) => request.type === type && UNFINISHED_TICKET_STATUSES.includes(request.status),
+  );
   const commonProps = { control: form.control, maxLength: MAX_DETAIL_LENGTH };
 
   return (
     <TicketForm form={form} submission={submission}>
+      {openRequest && (
+        <Notice
+          title={t('holder.alreadyOpen', { reference: openRequest.reference })}
+          detail={openRequest.details.payment}
+        />
+      )}
       {type === 'addressChange' && (
         <>
           <FormField

@@ -31,7 +31,7 @@ export default function IncomeCalendar({ entries }: IncomeCalendarProps) {
   const maskAmount = useAmountMask();
   const currentMonth = getMonthStart(getBangkokDate(useNow()));
   const currentYear = getCalendarYear(currentMonth);
-  const [year, setYear] = useState(currentYear);
+  const [year, setYear] = useState(Math.min(currentYear, getCalendarYear(entries.at(-1)?.date ?? currentMonth)));
 
   const entriesByYear = groupBy(entries, (entry) => getCalendarYear(entry.date));
   const years = [...new Set([currentYear, ...entriesByYear.keys()])].sort((left, right) => right - left);

@@ -27,10 +27,12 @@ export default function IncomeMonth({ month, entries }: IncomeMonthProps) {
     <Column gap="sm">
       <Row isSpread isWrapping>
         <GroupHeading title={formatDatePattern(month, 'MMMM yyyy', language)} />
-        <Text variant="bodyStrong">
-          {entries.some((entry) => entry.status === 'estimate') && '≈ '}
-          {maskAmount(formatBaht(sumNetIncome(entries, 'paid', 'estimate')))}
-        </Text>
+        {entries.some((entry) => entry.status !== 'overdue') && (
+          <Text variant="bodyStrong">
+            {entries.some((entry) => entry.status === 'estimate') && '≈ '}
+            {maskAmount(formatBaht(sumNetIncome(entries, 'paid', 'estimate')))}
+          </Text>
+        )}
       </Row>
       <RowGroup>
         {entries.map((entry) => (

@@ -75,6 +75,8 @@ export const TicketSchema = z.object({
 });
 export type Ticket = z.infer<typeof TicketSchema>;
 
+export const UNFINISHED_TICKET_STATUSES: TicketStatus[] = ['open', 'inProgress'];
+
 export const OfficeTicketSchema = TicketSchema.extend(
   UserSchema.pick({ memberId: true, email: true, name: true, phone: true, language: true }).shape,
 );

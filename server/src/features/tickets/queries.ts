@@ -2,7 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { toBangkokIsoString } from '@tonkla/domain/bangkokTime';
 import type { Language } from '@tonkla/domain/language';
-import type { OfficeTicket, Ticket, TicketReply, TicketStatus } from '@tonkla/domain/schemas/tickets';
+import {
+  type OfficeTicket,
+  type Ticket,
+  type TicketReply,
+  type TicketStatus,
+  UNFINISHED_TICKET_STATUSES,
+} from '@tonkla/domain/schemas/tickets';
 import { sql, type Selectable } from 'kysely';
 
 import type { ServerContext } from '../../context';
@@ -84,7 +90,7 @@ export async function listOfficeTickets(db: Database, status?: TicketStatus): Pr
     .leftJoin('members', 'members.memberId', 'tickets.memberId')
     .selectAll('tickets')
     .select(['users.email', 'language', 'name', 'phone'])
-    .where('status', 'in', status ? [status] : ['open', 'inProgress'])
+    .where('status', 'in', status ? [status] : UNFINISHED_TICKET_STATUSES)
     .orderBy('tickets.id')
     .limit(MAX_OFFICE_TICKET_COUNT)
     .execute();
