@@ -64,7 +64,7 @@ export const meMessages = {
       },
       events: {
         name: { en: 'Events', th: 'กิจกรรม' },
-        description: { en: 'Waitlist seats, time changes and reminders', th: 'เมื่อได้ที่นั่ง เปลี่ยนเวลา และก่อนวันงาน 1 วัน' },
+        description: { en: 'Waitlist seats, time changes and reminders', th: 'เมื่อได้ที่นั่ง เปลี่ยนเวลา และก่อนวันงาน' },
       },
       content: {
         name: { en: 'New content', th: 'เนื้อหาใหม่' },

@@ -16,8 +16,10 @@ const PAYMENT_TOLERANCE_DAYS = 7;
 /** Allows for each source's rounding. */
 const AMOUNT_TOLERANCE_BAHT = 1;
 
+/** What is owed on the units at one source of holdings. */
 export interface OwedDividend {
   dividend: CashDividend;
+  source: string;
   gross: Big;
 }
 
@@ -58,11 +60,21 @@ function getSettlementKey({ paymentDate, exDate }: CashDividend): string {
 }
 
 function haveEqualGross(owed: OwedDividend[], payments: BenefitPayment[]): boolean {
-  const owedGross = sumDecimals(owed.map(({ gross }) => gross));
-  return owedGross
-    .minus(sumDecimals(payments.map(({ gross }) => gross)))
-    .abs()
-    .lt(AMOUNT_TOLERANCE_BAHT);
+  const difference = sumDecimals([...owed.map(({ gross }) => gross), ...payments.map(({ gross }) => -gross)]);
+  return difference.abs().lt(AMOUNT_TOLERANCE_BAHT);
+}
+
+/** Returns what `payments` leave of `owed` if they equal all of it or some sources' parts, and otherwise undefined. */
+function findRemainder<Owed extends OwedDividend>(owed: Owed[], payments: BenefitPayment[]): Owed[] | undefined {
+  if (haveEqualGross(owed, payments)) return [];
+
+  const parts = [...groupBy(owed, ({ source }) => source).values()];
+  for (const payment of payments) {
+    const index = parts.findIndex((part) => haveEqualGross(part, [payment]));
+    if (index === -1) return undefined;
+    parts.splice(index, 1);
+  }
+  return parts.flat();
 }
 
 /** Matches one symbol's dividend `payments` to its `dividends`, and finds which of the `owed` ones are unpaid. */
@@ -78,7 +90,9 @@ export function matchPayments<Owed extends OwedDividend>(
   function settleDividend(payDate: CalendarDate, dividend: CashDividend | undefined): void {
     if (!dividend) return;
     dividendsByPayDate.set(payDate, dividend);
-    unpaidByKey.delete(getSettlementKey(dividend));
+    // An amount that fits no part means that the estimate was wrong, so nothing is left of it.
+    const key = getSettlementKey(dividend);
+    unpaidByKey.set(key, findRemainder(unpaidByKey.get(key) ?? [], paymentsByDate.get(payDate) ?? []) ?? []);
   }
 
   for (const payDate of paymentsByDate.keys()) settleDividend(payDate, findDueDividend(dividends, payDate));
@@ -86,7 +100,7 @@ export function matchPayments<Owed extends OwedDividend>(
   // Any other payment is a reissue or an early one, which only its amount identifies.
   for (const [payDate, datePayments] of paymentsByDate) {
     if (dividendsByPayDate.has(payDate)) continue;
-    const candidates = [...unpaidByKey.values()].filter((group) => haveEqualGross(group, datePayments)).flat();
+    const candidates = [...unpaidByKey.values()].filter((group) => findRemainder(group, datePayments)).flat();
     settleDividend(
       payDate,
       findNearestDividend(

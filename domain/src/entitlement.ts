@@ -2,7 +2,6 @@ import Big from 'big.js';
 
 import { type CalendarDate, getBangkokDate } from './bangkokTime';
 import { isSplit } from './corporateActions';
-import { type DecimalInput, sumDecimals } from './decimal';
 import { groupBy } from './groupBy';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { Holding } from './schemas/wealth';
@@ -12,26 +11,27 @@ import { getCumulativeSplitFactor, type Split } from './splits';
 export type UnitChange = Pick<Holding, 'source' | 'symbol' | 'units' | 'asOf'>;
 
 export interface Entitlement {
+  source: string;
   units: Big;
-  /** True if no report before the ex-date has the symbol, and `units` are those of a source's later, first report. */
+  /** True if no report before the ex-date has the symbol, and `units` are those of the source's later, first report. */
   isPresumed: boolean;
 }
 
 type DatedChange = UnitChange & { date: CalendarDate };
 
 /** Converts the units of `change` to shares of `date`, which may be before or after its own. */
-function convertUnits(change: DatedChange, splits: readonly Split[] | undefined, date: CalendarDate): DecimalInput {
-  if (!splits) return change.units;
+function convertUnits(change: DatedChange, splits: readonly Split[] | undefined, date: CalendarDate): Big {
+  if (!splits) return new Big(change.units);
   return new Big(change.units)
     .times(getCumulativeSplitFactor(splits, change.date, date))
     .div(getCumulativeSplitFactor(splits, date, change.date));
 }
 
-/** Returns a function that counts the units on which an action is owed. `changes` must be in chronological order. */
-export function createEntitlementCounter(
+/** Returns a function that lists the units on which an action is owed. `changes` must be in chronological order. */
+export function createEntitlementLister(
   changes: readonly UnitChange[],
   actions: readonly CorporateAction[],
-): (action: CorporateAction) => Entitlement {
+): (action: CorporateAction) => Entitlement[] {
   const datedChanges = changes.map((change) => ({ ...change, date: getBangkokDate(change.asOf) }));
   const changesBySource = groupBy(changes, (change) => change.source);
   const changesBySymbol = groupBy(datedChanges, (change) => change.symbol);
@@ -42,11 +42,15 @@ export function createEntitlementCounter(
     const symbolChanges = changesBySymbol.get(symbol) ?? [];
     const earlierChanges = symbolChanges.filter((change) => change.date < exDate);
     const latestChangeBySource = new Map(earlierChanges.map((change) => [change.source, change]));
-    const sumUnits = (summedChanges: DatedChange[]): Big =>
-      sumDecimals(summedChanges.map((change) => convertUnits(change, splitsBySymbol.get(symbol), exDate)));
+    const isPresumed = earlierChanges.length === 0;
+    const decisiveChanges = isPresumed ? symbolChanges.filter(isInFirstReport) : [...latestChangeBySource.values()];
 
-    return earlierChanges.length > 0
-      ? { units: sumUnits([...latestChangeBySource.values()]), isPresumed: false }
-      : { units: sumUnits(symbolChanges.filter(isInFirstReport)), isPresumed: true };
+    return decisiveChanges
+      .filter((change) => change.units > 0)
+      .map((change) => ({
+        source: change.source,
+        units: convertUnits(change, splitsBySymbol.get(symbol), exDate),
+        isPresumed,
+      }));
   };
 }

@@ -101,6 +101,33 @@ describe('income entries', () => {
     expect(buildEntries([createDividend(MONDAY, '2027-03-22')], [], changes)).toMatchObject([{ gross: 800 }]);
   });
 
+  test("one source's payment leaves the other source's estimate", () => {
+    const entries = buildEntries(
+      [createDividend(MONDAY, '2027-03-19')],
+      [{ ...createPayment('2027-03-19'), gross: 480 }],
+    );
+    expect(entries).toMatchObject([{ status: 'paid' }, { status: 'estimate', gross: 320, basis: { units: 400 } }]);
+  });
+
+  test("the other source's late payment settles the rest", () => {
+    const payments = [
+      { ...createPayment('2027-03-08'), gross: 480 },
+      { ...createPayment('2027-03-19'), gross: 320 },
+    ];
+    expect(buildEntries([createDividend(MONDAY, '2027-03-08')], payments)).toMatchObject([
+      { status: 'paid' },
+      { status: 'paid' },
+    ]);
+  });
+
+  test('a payment on the announced date replaces an estimate of another amount', () => {
+    const entries = buildEntries(
+      [createDividend(MONDAY, '2027-03-19')],
+      [{ ...createPayment('2027-03-19'), gross: 700 }],
+    );
+    expect(entries).toMatchObject([{ status: 'paid' }]);
+  });
+
   test('one payment settles two dividends with the same payment date', () => {
     const dividends = [createDividend(MONDAY, '2027-03-19'), createDividend('2027-03-08', '2027-03-19')];
     expect(buildEntries(dividends, [createPayment('2027-03-19')])).toMatchObject([{ status: 'paid' }]);

@@ -5,7 +5,7 @@ import { type CashDividend, findLastDayToBuy, isCashDividend } from './corporate
 import { roundDecimal, sumDecimals } from './decimal';
 import { getExpectedDate, matchPayments, type OwedDividend, PAYMENT_WINDOW_DAYS } from './dividendSettlement';
 import { TAX_RULES } from './dividendTax';
-import { createEntitlementCounter, type Entitlement, type UnitChange } from './entitlement';
+import { createEntitlementLister, type Entitlement, type UnitChange } from './entitlement';
 import { groupBy } from './groupBy';
 import type { CorporateAction } from './schemas/corporateActions';
 import type { BenefitPayment, IncomeEntry, IncomeStatus } from './schemas/holder';
@@ -32,9 +32,8 @@ interface Claim extends OwedDividend {
 }
 
 /** Returns what is listed for `dividend` unless it is paid: one claim or none. */
-function listClaims(dividend: CashDividend, { units, isPresumed }: Entitlement, today: CalendarDate): Claim[] {
-  if (units.eq(0)) return [];
-  const claim = { dividend, units, gross: roundDecimal(units.times(dividend.amountPerShare), 2) };
+function listClaims(dividend: CashDividend, { source, units, isPresumed }: Entitlement, today: CalendarDate): Claim[] {
+  const claim = { dividend, source, units, gross: roundDecimal(units.times(dividend.amountPerShare), 2) };
   const isWithinDays = (dayCount: number): boolean => today <= addCalendarDays(getExpectedDate(dividend), dayCount);
 
   if (isWithinDays(dividend.paymentDate ? IMPORT_GRACE_DAYS : PAYMENT_WINDOW_DAYS))
@@ -43,7 +42,11 @@ function listClaims(dividend: CashDividend, { units, isPresumed }: Entitlement, 
   return isOverdue ? [{ ...claim, status: 'overdue' }] : [];
 }
 
-function createUnpaidEntry({ dividend, status, units, gross }: Claim, calendar: TradingCalendar): IncomeEntry {
+/** Adds up the `claims` of all sources on `dividend`. */
+function createUnpaidEntry(dividend: CashDividend, claims: Claim[], calendar: TradingCalendar): IncomeEntry {
+  const status = claims.some((claim) => claim.status === 'overdue') ? 'overdue' : 'estimate';
+  const units = sumDecimals(claims.map((claim) => claim.units));
+  const gross = sumDecimals(claims.map((claim) => claim.gross));
   const taxWithheld = roundDecimal(gross.times(TAX_RULES.dividendWithholdingPercent).div(100), 2);
   return {
     id: `estimate:${dividend.id}`,
@@ -79,7 +82,7 @@ export function createPaidEntry(payment: BenefitPayment, lastDayToBuy: CalendarD
 
 /** Lists, by date, what was paid and what announced dividends on the holdings should still pay. */
 export function buildIncomeEntries({ payments, unitChanges, actions, calendar, today }: IncomeSources): IncomeEntry[] {
-  const countEntitlement = createEntitlementCounter(unitChanges, actions);
+  const listEntitlements = createEntitlementLister(unitChanges, actions);
   const paymentsBySymbol = groupBy(payments, (payment) => payment.symbol);
   const dividendsBySymbol = groupBy(actions.filter(isCashDividend), (dividend) => dividend.symbol);
 
@@ -89,14 +92,19 @@ export function buildIncomeEntries({ payments, unitChanges, actions, calendar, t
     const { dividendsByPayDate, unpaid } = matchPayments(
       symbolPayments.filter((payment) => payment.type === 'dividend'),
       dividends,
-      dividends.flatMap((dividend) => listClaims(dividend, countEntitlement(dividend), today)),
+      dividends.flatMap((dividend) =>
+        listEntitlements(dividend).flatMap((entitlement) => listClaims(dividend, entitlement, today)),
+      ),
     );
 
     const paidEntries = symbolPayments.map((payment) => {
       const dividend = payment.type === 'dividend' ? dividendsByPayDate.get(payment.payDate) : undefined;
       return createPaidEntry(payment, dividend && findLastDayToBuy(dividend, calendar));
     });
-    return [...paidEntries, ...unpaid.map((claim) => createUnpaidEntry(claim, calendar))];
+    const unpaidEntries = [...groupBy(unpaid, (claim) => claim.dividend)].map(([dividend, claims]) =>
+      createUnpaidEntry(dividend, claims, calendar),
+    );
+    return [...paidEntries, ...unpaidEntries];
   }
 
   const symbols = new Set([...paymentsBySymbol.keys(), ...dividendsBySymbol.keys()]);
