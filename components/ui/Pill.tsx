@@ -52,7 +52,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm - 2,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.md - 1,
     paddingVertical: space.sm - 2,
     borderRadius: radius.chip,
     borderWidth: 1,
